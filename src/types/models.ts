@@ -29,8 +29,8 @@ export interface SavedPlan extends PlanInputs {
   updatedAt: Timestamp;
 }
 
-export interface TrackedSip {
-  id: string;
+/** The part of a tracked SIP that the user enters. */
+export interface SipDetails {
   name: string;
   fundName: string | null;
   /** The first instalment, before any step-up. */
@@ -43,6 +43,10 @@ export interface TrackedSip {
   horizonYears: number;
   currentValue: number | null;
   currentValueAt: CalendarDate | null;
+}
+
+export interface TrackedSip extends SipDetails {
+  id: string;
   createdAt: Timestamp;
   updatedAt: Timestamp;
 }

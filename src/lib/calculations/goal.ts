@@ -14,10 +14,10 @@ function calculateShortfall({ amount, existingSavings, returnPct, years }: GoalI
 }
 
 /** The monthly deposit that ends exactly on the target, before rounding. */
-export function calculateExactMonthlyAmount(goal: GoalInputs): number {
+export function calculateExactMonthlyAmount(goal: GoalInputs, stepUpPct = 0): number {
   const valuePerRupee = simulateDeposits({
     monthlyAmount: 1,
-    stepUpPct: 0,
+    stepUpPct,
     returnPct: goal.returnPct,
     monthCount: goal.years * MONTHS_PER_YEAR,
   }).value;
@@ -25,9 +25,9 @@ export function calculateExactMonthlyAmount(goal: GoalInputs): number {
 }
 
 /** The monthly deposit rounded up to ₹100, or 0 when `existingSavings` alone reach the target. */
-export function calculateGoalMonthlyAmount(goal: GoalInputs): number {
+export function calculateGoalMonthlyAmount(goal: GoalInputs, stepUpPct = 0): number {
   if (calculateShortfall(goal) <= 0) return 0;
   // Rounding to paise first keeps 5,000.0001 from becoming 5,100.
-  const stepCount = Math.ceil(roundToPaise(calculateExactMonthlyAmount(goal)) / GOAL_ROUNDING_STEP);
-  return Math.max(1, stepCount) * GOAL_ROUNDING_STEP;
+  const exactAmount = roundToPaise(calculateExactMonthlyAmount(goal, stepUpPct));
+  return Math.max(1, Math.ceil(exactAmount / GOAL_ROUNDING_STEP)) * GOAL_ROUNDING_STEP;
 }

@@ -1,4 +1,4 @@
-import type { PlanInputs } from '../../types/models';
+import type { PlanInputs, PlanMode } from '../../types/models';
 import { calculateGoalMonthlyAmount } from './goal';
 import { calculateRealValue } from './inflation';
 import {
@@ -84,4 +84,9 @@ export function calculateProjection(inputs: PlanInputs): Projection {
     monthlyAmount: deposits.monthlyAmount,
     yearRows: simulation.yearEndBalances.map((balance, index) => createYearRow(balance, index + 1)),
   };
+}
+
+/** What a mode solves for: the monthly amount of a goal, otherwise the final value. */
+export function getHeadlineAmount(mode: PlanMode, projection: Projection): number {
+  return mode === 'goal' ? projection.monthlyAmount : projection.finalValue;
 }
