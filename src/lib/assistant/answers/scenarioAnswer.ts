@@ -1,0 +1,106 @@
+import type { CalendarDate, PlanInputs } from '../../../types/models';
+import { formatQuantity, formatYears } from '../../format/quantities';
+import { INPUT_LIMITS } from '../../limits';
+import type { InputRole } from '../parser/roleRules';
+import type { Scenario } from '../parser/scenario';
+import { hasTag, type Token } from '../parser/tokenize';
+import type { ComputedAnswer } from '../types';
+import { CLARIFYING_QUESTIONS } from './fixedAnswers';
+import {
+  describeDifference,
+  describeGains,
+  describeGoalStepUp,
+  describeOutcome,
+  describeRealValue,
+  describeTax,
+} from './planAnswers';
+import { joinSentences } from './sentences';
+import { answerTargetTime, describeTargetTime } from './targetAnswer';
+
+/** The plan that a question changes, and its name in a comparison. */
+export interface BasePlan {
+  inputs: PlanInputs;
+  label: string;
+}
+
+const INPUT_LABELS: Record<InputRole, string> = {
+  monthlyAmount: 'monthly amount',
+  lumpSum: 'lump sum',
+  target: 'target',
+  existingSavings: 'amount already saved',
+  returnPct: 'return',
+  stepUpPct: 'step-up',
+  inflationPct: 'inflation rate',
+  years: 'duration',
+};
+
+export function createClarification(text: string): ComputedAnswer {
+  return { kind: 'clarification', text, scenarioInputs: null };
+}
+
+function describeClampedValues({ clampedValues }: Scenario): string[] {
+  return clampedValues.map(({ role, value }) => {
+    const { max, unit } = INPUT_LIMITS[role];
+    const bound = value === max ? 'maximum' : 'minimum';
+    return `I used the ${bound} ${INPUT_LABELS[role]}, ${formatQuantity(value, unit)}.`;
+  });
+}
+
+/** The plan keeps its end date, so a late start leaves fewer years. */
+function answerDelay(inputs: PlanInputs, delayYears: number): ComputedAnswer {
+  if (!Number.isInteger(delayYears)) {
+    return createClarification('I work in whole years. Shall we try “What if I wait 1 year?”');
+  }
+  if (delayYears >= inputs.years) {
+    return createClarification(
+      `This plan runs for ${formatYears(inputs.years)}, so that wait leaves no time to invest. Shall we try a longer plan?`,
+    );
+  }
+  const lateInputs = { ...inputs, years: inputs.years - delayYears };
+  const text = joinSentences([
+    `Waiting ${formatYears(delayYears)} leaves ${formatYears(lateInputs.years)} to invest.`,
+    describeOutcome(lateInputs),
+    describeDifference(lateInputs, inputs, 'starting now'),
+  ]);
+  return { kind: 'computed', text, scenarioInputs: lateInputs };
+}
+
+function answerTopic(
+  { inputs, statedValues }: Scenario,
+  tokens: Token[],
+  base: BasePlan,
+  currentDate: CalendarDate,
+): ComputedAnswer {
+  const isGoal = inputs.mode === 'goal';
+  const hasStatedValues = Object.keys(statedValues).length > 0;
+  const { delayYears, target = isGoal ? inputs.amount : null } = statedValues;
+
+  if (hasTag(tokens, 'when')) {
+    if (target === null) return createClarification(CLARIFYING_QUESTIONS.missingTarget);
+    return answerTargetTime(inputs, target, currentDate);
+  }
+  if (delayYears !== undefined || (hasTag(tokens, 'delay') && !hasStatedValues)) {
+    return answerDelay(inputs, delayYears ?? 1);
+  }
+  const text = joinSentences([
+    describeOutcome(inputs),
+    describeDifference(inputs, base.inputs, base.label),
+    !hasStatedValues && !hasTag(tokens, 'inflation', 'tax') && describeGains(inputs),
+    !isGoal && target !== null && `It ${describeTargetTime(inputs, target, currentDate)}`,
+    isGoal && 'stepUpPct' in statedValues && describeGoalStepUp(inputs),
+    hasTag(tokens, 'inflation') && describeRealValue(inputs),
+    hasTag(tokens, 'tax') && describeTax(inputs),
+  ]);
+  return { kind: 'computed', text, scenarioInputs: inputs };
+}
+
+export function answerScenario(
+  scenario: Scenario,
+  tokens: Token[],
+  base: BasePlan,
+  currentDate: CalendarDate,
+): ComputedAnswer {
+  const answer = answerTopic(scenario, tokens, base, currentDate);
+  if (answer.kind !== 'computed') return answer;
+  return { ...answer, text: joinSentences([...describeClampedValues(scenario), answer.text]) };
+}

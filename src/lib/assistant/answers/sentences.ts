@@ -1,0 +1,3 @@
+export function joinSentences(sentences: (string | false | null | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}

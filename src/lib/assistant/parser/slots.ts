@@ -1,0 +1,95 @@
+import type { Tag } from './keywords';
+import { findQuantities, type Quantity } from './quantities';
+import { type Role, ROLE_RULES, type RoleRule } from './roleRules';
+import { hasTag, type Token } from './tokenize';
+
+/** One number of the question and its effect on an input. */
+export interface Slot {
+  role: Role;
+  operation: 'set' | 'add' | 'multiply';
+  value: number;
+  /** Whether it may replace an earlier slot of the same role: "from 5000 to 8000". */
+  isOverride: boolean;
+}
+
+/** The keywords that satisfy `rule`, or null when a condition fails. */
+function matchRule(rule: RoleRule, quantity: Quantity, tokens: Token[]): Token[] | null {
+  const { distance = 1, min = 0, max = Infinity } = rule;
+  if (quantity.value < min || quantity.value > max) return null;
+  if (rule.anywhere && !hasTag(tokens, rule.anywhere)) return null;
+
+  const before = quantity.before.slice(0, distance);
+  const after = quantity.after.slice(0, distance);
+  const conditions: [Tag | undefined, Token[]][] = [
+    [rule.before, before],
+    [rule.after, after],
+    [rule.near, [...before, ...after]],
+  ];
+  const keywords: Token[] = [];
+  for (const [tag, candidates] of conditions) {
+    if (!tag) continue;
+    const keyword = candidates.find((token) => hasTag([token], tag, rule.unless ?? tag));
+    if (!keyword?.tags.includes(tag)) return null;
+    keywords.push(keyword);
+  }
+  return keywords;
+}
+
+function findRole(quantity: Quantity, tokens: Token[]): { role: Role; keywords: Token[] } {
+  for (const rule of ROLE_RULES[quantity.unit]) {
+    const keywords = matchRule(rule, quantity, tokens);
+    if (keywords) return { role: rule.role, keywords };
+  }
+  // A number without a unit counts the word that follows it ("2 kids"); alone, it is unclear.
+  const isAlone = quantity.unit === 'none' && quantity.after.length === 0;
+  return { role: isAlone ? 'unclear' : 'ignored', keywords: [] };
+}
+
+/** The word that makes the number a difference: "reduce by 2", "another 2", "2 more". */
+function findChangeKeyword({ before, after }: Quantity, tokens: Token[]): Token | undefined {
+  const [previousWord] = before;
+  const isVerb = (token?: Token) => hasTag([token], 'increase', 'decrease', 'extra');
+  const isComparative = (token: Token) => hasTag([token], 'more', 'less');
+
+  if (hasTag([previousWord], 'to', 'from')) return undefined;
+  if (hasTag([previousWord], 'by'))
+    return before.find((token) => isVerb(token) || isComparative(token));
+  if (isVerb(previousWord) && !hasTag([after[0]], 'to')) return previousWord;
+  if (hasTag([previousWord], 'extra')) return previousWord;
+  // In "5000 increasing 10% yearly" the verb belongs to the step-up.
+  if (isVerb(after[0]) && !hasTag(tokens, 'yearly', 'by')) return after[0];
+  return after.slice(0, hasTag([after[0]], 'monthly', 'sip', 'return') ? 2 : 1).find(isComparative);
+}
+
+function createSlot(role: Role, quantity: Quantity, changeKeyword?: Token): Slot {
+  const { value, unit, before } = quantity;
+  const slot: Slot = { role, operation: 'set', value, isOverride: hasTag(before, 'whatIf', 'to') };
+  if (unit === 'times') return { ...slot, operation: 'multiply' };
+
+  const change = hasTag([changeKeyword], 'decrease', 'less') ? -value : value;
+  if (unit === 'percent' && role === 'amount') {
+    // "drops to 8%" states a rate; only a difference can apply to the amount.
+    if (!changeKeyword) return { ...slot, role: 'returnPct' };
+    return { ...slot, operation: 'multiply', value: 1 + change / 100 };
+  }
+  return changeKeyword ? { ...slot, operation: 'add', value: change } : slot;
+}
+
+/** Gives each number its role, from left to right. A keyword describes only one number. */
+export function findSlots(tokens: Token[]): Slot[] {
+  const usedKeywords = new Set<Token | undefined>();
+  const slots: Slot[] = [];
+
+  for (const quantity of findQuantities(tokens)) {
+    const usedIndex = quantity.before.findIndex((token) => usedKeywords.has(token));
+    if (usedIndex >= 0) quantity.before = quantity.before.slice(0, usedIndex);
+
+    const { role, keywords } = findRole(quantity, tokens);
+    const isAbsolute = role === 'stepUpPct' || role === 'delayYears';
+    const changeKeyword = isAbsolute ? undefined : findChangeKeyword(quantity, tokens);
+    for (const keyword of [...keywords, changeKeyword, quantity.unitToken])
+      usedKeywords.add(keyword);
+    if (role !== 'ignored') slots.push(createSlot(role, quantity, changeKeyword));
+  }
+  return slots;
+}

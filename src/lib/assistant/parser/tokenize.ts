@@ -1,0 +1,116 @@
+import { KEYWORDS, PHRASE_REWRITES, splitKeywords, type Tag } from './keywords';
+import { readNumber } from './numbers';
+import { findClosestWord } from './spelling';
+
+export interface Token {
+  /** Empty for a number or an unknown word. */
+  tags: Tag[];
+  /** Null unless the token is a number. */
+  value: number | null;
+  /** The unit that the number's own spelling gives it: "5 lakh", "double". */
+  unit?: 'rupees' | 'times';
+  clauseIndex: number;
+}
+
+const MAX_KEYWORD_WORD_COUNT = 6;
+const FACTOR_WORDS = new Map([
+  ...Object.entries({ double: 2, doubled: 2, doubles: 2, doubling: 2, twice: 2, dugna: 2 }),
+  ...Object.entries({ triple: 3, tripled: 3, thrice: 3, quadruple: 4 }),
+  ...Object.entries({ half: 0.5, halve: 0.5, halved: 0.5, aadha: 0.5, aadhi: 0.5, adha: 0.5 }),
+]);
+
+/** Grouped or plain digits, a word, or one symbol. */
+const WORD_PATTERN = /(\d{1,3}(,\d{2,3})*,\d{3}(?!\d)|\d+)(\.\d+)?|[a-z]+|[₹%@+&,.;?!\n]/g;
+const CLAUSE_SEPARATORS = ',.;?!\n';
+
+const tagsByKeyword = new Map<string, Tag[]>();
+for (const tag of Object.keys(KEYWORDS) as Tag[]) {
+  for (const keyword of splitKeywords(KEYWORDS[tag])) {
+    tagsByKeyword.set(keyword, [...(tagsByKeyword.get(keyword) ?? []), tag]);
+  }
+}
+const knownWords = new Set([...tagsByKeyword.keys()].flatMap((keyword) => keyword.split(' ')));
+
+/** "Rs.5,000/- p.m." → ["rs", "5,000", "pm"]. */
+export function splitWords(text: string): string[] {
+  const normalizedText = text
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .replace(/\bp[./] ?([ma])\b\.?/g, 'p$1 ')
+    .replace(/\b(rs|approx)\./g, '$1 ')
+    .replace(/(^|\s)\.(?=\d)/g, ' 0.')
+    .replace(/(^|\s)[-−](?=[\d.]+ ?%)/g, ' minus ');
+  return normalizedText.match(WORD_PATTERN) ?? [];
+}
+
+function normalizeWords(text: string): string[] {
+  let sentence = ` ${splitWords(text).join(' ')} `;
+  for (const [phrase, replacement] of Object.entries(PHRASE_REWRITES)) {
+    sentence = sentence.replaceAll(` ${phrase} `, ` ${replacement} `);
+  }
+  const words = sentence.split(' ').filter(Boolean);
+  return words.map((word, index) => {
+    const isKnown = knownWords.has(word) || FACTOR_WORDS.has(word) || readNumber(words, index);
+    return isKnown ? word : (findClosestWord(word, knownWords) ?? word);
+  });
+}
+
+function readKeyword(words: string[], index: number): { tags: Tag[]; endIndex: number } | null {
+  const lastEndIndex = Math.min(words.length, index + MAX_KEYWORD_WORD_COUNT);
+  for (let endIndex = lastEndIndex; endIndex > index; endIndex--) {
+    const tags = tagsByKeyword.get(words.slice(index, endIndex).join(' '));
+    if (tags) return { tags, endIndex };
+  }
+  return null;
+}
+
+export function hasTag(tokens: readonly (Token | undefined)[], ...tags: Tag[]): boolean {
+  return tokens.some((token) => token?.tags.some((tag) => tags.includes(tag)));
+}
+
+export function removeFillers(tokens: Token[]): Token[] {
+  return tokens.filter((token) => !hasTag([token], 'filler', 'currency'));
+}
+
+/** In "instead of SIP" or "lumpsum nahi" the mode word must not select its mode. */
+function retagNegatedModes(tokens: Token[]): void {
+  removeFillers(tokens).forEach((token, index, words) => {
+    const isNegatedBy = (word: Token | undefined, tag: Tag) =>
+      word?.clauseIndex === token.clauseIndex && hasTag([word], tag);
+    const isNegated =
+      isNegatedBy(words[index - 1], 'negation') || isNegatedBy(words[index + 1], 'negationSuffix');
+    if (isNegated && hasTag([token], 'sip', 'monthly', 'once', 'stepUp')) {
+      token.tags = hasTag([token], 'stepUp') ? ['noStepUp'] : [];
+    }
+  });
+}
+
+export function tokenizeText(text: string): Token[] {
+  const words = normalizeWords(text);
+  const tokens: Token[] = [];
+  let clauseIndex = 0;
+
+  for (let index = 0; index < words.length;) {
+    const word = words[index] ?? '';
+    const keyword = readKeyword(words, index);
+    const number = keyword ? null : readNumber(words, index);
+    const factor = FACTOR_WORDS.get(word);
+    index = keyword?.endIndex ?? number?.endIndex ?? index + 1;
+
+    if (CLAUSE_SEPARATORS.includes(word)) {
+      clauseIndex++;
+    } else if (keyword) {
+      if (keyword.tags.includes('clauseStart')) clauseIndex++;
+      tokens.push({ tags: keyword.tags, value: null, clauseIndex });
+    } else if (number) {
+      const unit = number.scale > 1 ? 'rupees' : undefined;
+      tokens.push({ tags: [], value: number.value, unit, clauseIndex });
+    } else if (factor) {
+      tokens.push({ tags: [], value: factor, unit: 'times', clauseIndex });
+    } else {
+      tokens.push({ tags: [], value: null, clauseIndex });
+    }
+  }
+  retagNegatedModes(tokens);
+  return tokens;
+}
