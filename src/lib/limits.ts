@@ -32,12 +32,15 @@ export const AMOUNT_KINDS = {
 } as const satisfies Record<PlanMode, keyof typeof INPUT_LIMITS>;
 export type AmountKind = (typeof AMOUNT_KINDS)[PlanMode];
 
+export const MIN_START_DATE = '1990-01-01';
+export const MAX_START_YEARS_AHEAD = 5;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_FUND_NAME_LENGTH = 100;
 export const MAX_CHAT_MESSAGE_COUNT = 100;
 export const MAX_COMPARED_PLAN_COUNT = 3;
 export const FREE_CAPS = { savedPlans: 10, trackedSips: 3 } as const;
 export type CappedCollection = keyof typeof FREE_CAPS;
+export type Caps = Record<CappedCollection, number>;
 
 export function getAmountLimit(mode: PlanMode): InputLimit {
   return INPUT_LIMITS[AMOUNT_KINDS[mode]];
@@ -54,4 +57,8 @@ export function roundToUnit(value: number, unit: InputUnit): number {
 
 export function clampToLimit(value: number, limit: InputLimit): number {
   return Math.min(limit.max, Math.max(limit.min, roundToUnit(value, limit.unit)));
+}
+
+export function getCaps(isPro: boolean): Caps {
+  return isPro ? { savedPlans: Infinity, trackedSips: Infinity } : FREE_CAPS;
 }

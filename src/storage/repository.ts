@@ -1,14 +1,14 @@
+import type { BackupData } from '../lib/backup/backupFile';
+import type { BackupMerge } from '../lib/backup/merge';
+import type { Caps } from '../lib/limits';
 import type { ChatMessage, SavedPlan, Settings, TrackedSip } from '../types/models';
 
 export interface StoredData {
   settings: Settings;
-  /** Most recently updated first. */
   savedPlans: SavedPlan[];
-  /** Oldest `createdAt` first. */
   trackedSips: TrackedSip[];
   /** In insertion order. */
   chatMessages: ChatMessage[];
-  seenMilestoneKeys: string[];
 }
 
 export type InsertResult = 'inserted' | 'capReached';
@@ -43,9 +43,12 @@ export interface Repository {
   insertChatMessage(message: ChatMessage): Promise<void>;
   deleteChatMessages(): Promise<void>;
 
-  insertSeenMilestones(keys: string[]): Promise<void>;
+  /** Returns those of `keys` that were not stored yet. */
+  insertSeenMilestones(keys: string[]): Promise<string[]>;
   deleteSeenMilestones(): Promise<void>;
 
+  /** Applies the merge unless it exceeds `caps`. */
+  mergeBackup(backup: BackupData, caps: Caps): Promise<BackupMerge>;
   /** Keeps `isPro`, `proCheckedAt` and `trackingStatus`, which mirror the store and the system. */
   deleteAllData(): Promise<void>;
   /** Deletes the database file, even one that cannot be opened. Call `open` afterwards. */

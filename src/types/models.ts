@@ -21,13 +21,18 @@ export interface PlanInputs {
   existingSavings: number;
 }
 
-export interface SavedPlan extends PlanInputs {
+export interface RowMetadata {
   id: string;
-  name: string;
-  finalValue: number;
   createdAt: Timestamp;
   updatedAt: Timestamp;
 }
+
+export interface PlanDetails extends PlanInputs {
+  name: string;
+  finalValue: number;
+}
+
+export type SavedPlan = PlanDetails & RowMetadata;
 
 /** The part of a tracked SIP that the user enters. */
 export interface SipDetails {
@@ -45,11 +50,7 @@ export interface SipDetails {
   currentValueAt: CalendarDate | null;
 }
 
-export interface TrackedSip extends SipDetails {
-  id: string;
-  createdAt: Timestamp;
-  updatedAt: Timestamp;
-}
+export type TrackedSip = SipDetails & RowMetadata;
 
 export const CHAT_ROLES = ['user', 'assistant'] as const;
 export const ANSWER_SOURCES = ['model', 'calculator'] as const;

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { BackupData } from '../../src/lib/backup/backupFile';
+import { DEFAULT_PREFERENCES } from '../../src/lib/defaults';
 import type { ChatMessage, PlanInputs, SavedPlan, TrackedSip } from '../../src/types/models';
 
 const CREATED_AT = '2027-01-05T12:00:00.000Z';
@@ -58,4 +60,22 @@ export function createChatMessage(overrides: Partial<ChatMessage> = {}): ChatMes
     createdAt: CREATED_AT,
     ...overrides,
   };
+}
+
+export function createBackupData(overrides: Partial<BackupData> = {}): BackupData {
+  return { preferences: DEFAULT_PREFERENCES, savedPlans: [], trackedSips: [], ...overrides };
+}
+
+/** Plans named "Plan 1" to "Plan `count`". */
+export function createSavedPlans(count: number): SavedPlan[] {
+  return Array.from({ length: count }, (_, index) =>
+    createSavedPlan({ name: `Plan ${index + 1}` }),
+  );
+}
+
+/** SIPs named "SIP 1" to "SIP `count`". */
+export function createTrackedSips(count: number): TrackedSip[] {
+  return Array.from({ length: count }, (_, index) =>
+    createTrackedSip({ name: `SIP ${index + 1}` }),
+  );
 }

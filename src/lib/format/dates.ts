@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import type { CalendarDate, Timestamp } from '../../types/models';
 
 /** Uses the local fields of `date`; `toISOString` gives the previous day before 05:30 in India. */
-export function toCalendarDate(date: Date | dayjs.Dayjs): CalendarDate {
+export function toCalendarDate(date: dayjs.ConfigType): CalendarDate {
   return dayjs(date).format('YYYY-MM-DD');
 }
 

@@ -1,0 +1,19 @@
+import { MAX_NAME_LENGTH } from './limits';
+
+/** Counts code points, so that an emoji or an astral-plane letter is one character. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+/** Trims `text` and turns pasted line breaks, tabs and NUL characters into single spaces. */
+export function normalizeName(text: string): string {
+  return text.replace(/[\s\0]+/g, ' ').trim();
+}
+
+export function getLengthError(name: string, maxLength: number): string | null {
+  return countCharacters(name) > maxLength ? `Use ${maxLength} characters or fewer.` : null;
+}
+
+export function getNameError(name: string): string | null {
+  return name === '' ? 'Enter a name.' : getLengthError(name, MAX_NAME_LENGTH);
+}
