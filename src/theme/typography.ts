@@ -1,0 +1,47 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+
+export const FONT_ASSETS = { Figtree_400Regular, Figtree_500Medium, Figtree_600SemiBold };
+
+/** One family per weight: Android does not select a loaded font by `fontWeight`. */
+export const FONT_FAMILIES = {
+  regular: 'Figtree_400Regular',
+  medium: 'Figtree_500Medium',
+  semibold: 'Figtree_600SemiBold',
+} as const satisfies Record<string, keyof typeof FONT_ASSETS>;
+export type FontWeightName = keyof typeof FONT_FAMILIES;
+
+const { regular, medium, semibold } = FONT_FAMILIES;
+
+export const TEXT_VARIANTS = {
+  display: { fontFamily: semibold, fontSize: 46, lineHeight: 52, letterSpacing: -1 },
+  largeAmount: { fontFamily: semibold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  screenTitle: { fontFamily: semibold, fontSize: 29, lineHeight: 34, letterSpacing: -0.5 },
+  section: { fontFamily: semibold, fontSize: 20, lineHeight: 26 },
+  cardTitle: { fontFamily: semibold, fontSize: 17, lineHeight: 23 },
+  body: { fontFamily: regular, fontSize: 16, lineHeight: 23 },
+  small: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
+  overline: {
+    fontFamily: semibold,
+    fontSize: 12.5,
+    lineHeight: 16,
+    letterSpacing: 0.7,
+    textTransform: 'uppercase',
+  },
+  tab: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
+} as const;
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** For display figures and tab labels. Other text follows the system size without a cap. */
+export const CAPPED_FONT_SCALE = 1.2;
+
+const WIDE_GLYPH_EM = 0.63;
+const NARROW_GLYPH_EM = 0.27;
+
+/** An upper estimate of the width of a figure in tabular Figtree, per point of font size. */
+export function estimateWidthInEm(text: string): number {
+  const narrowGlyphCount = text.match(/[,. ’ilt]/g)?.length ?? 0;
+  return narrowGlyphCount * NARROW_GLYPH_EM + (text.length - narrowGlyphCount) * WIDE_GLYPH_EM;
+}
