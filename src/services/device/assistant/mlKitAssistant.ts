@@ -6,7 +6,7 @@ import { resolveWithin } from '../../../lib/timeout';
 import type { Assistant, AssistantAvailability } from '../../assistant';
 import type { FlagStorage } from '../../flagStorage';
 import { createReplyGenerator, waitForAvailability } from './languageModel';
-import { parseModelStatus } from './modelCodes';
+import { MlKitErrorCode, parseModelStatus } from './modelCodes';
 
 const DOWNLOAD_TIMEOUT_MS = 30 * 60_000;
 
@@ -45,7 +45,7 @@ export function createMlKitAssistant(
   }
 
   async function generateText(prompt: string): Promise<GenerationResult> {
-    if (!(await openClientIfOptedIn())) return { code: 'NOT_AVAILABLE' };
+    if (!(await openClientIfOptedIn())) return { code: MlKitErrorCode.NOT_AVAILABLE };
     return nativeModule.generateText(prompt);
   }
 

@@ -95,19 +95,19 @@ describe('ML Kit ask', () => {
   });
 
   it.each([
-    ['REQUEST_PROCESSING_ERROR', 'refused'],
-    ['RESPONSE_GENERATION_ERROR', 'refused'],
-    ['RESPONSE_PROCESSING_ERROR', 'refused'],
-    ['BUSY', 'busy'],
-    ['PER_APP_BATTERY_USE_QUOTA_EXCEEDED', 'busy'],
-    ['BACKGROUND_USE_BLOCKED', 'busy'],
-    ['NOT_AVAILABLE', 'unavailable'],
-    ['NOT_ENOUGH_DISK_SPACE', 'unavailable'],
-    ['NEEDS_SYSTEM_UPDATE', 'unavailable'],
-    ['AICORE_INCOMPATIBLE', 'unavailable'],
-    ['REQUEST_TOO_LARGE', 'modelError'],
-    ['unknown', 'modelError'],
-  ])('reports the error %s as %s', async (code, reason) => {
+    ['REQUEST_PROCESSING_ERROR', 4, 'refused'],
+    ['RESPONSE_GENERATION_ERROR', 15, 'refused'],
+    ['RESPONSE_PROCESSING_ERROR', 11, 'refused'],
+    ['BUSY', 9, 'busy'],
+    ['PER_APP_BATTERY_USE_QUOTA_EXCEEDED', 27, 'busy'],
+    ['BACKGROUND_USE_BLOCKED', 30, 'busy'],
+    ['NOT_AVAILABLE', 8, 'unavailable'],
+    ['NOT_ENOUGH_DISK_SPACE', 501, 'unavailable'],
+    ['NEEDS_SYSTEM_UPDATE', 604, 'unavailable'],
+    ['AICORE_INCOMPATIBLE', -101, 'unavailable'],
+    ['REQUEST_TOO_LARGE', 12, 'modelError'],
+    ['UNKNOWN', 0, 'modelError'],
+  ])('reports the error %s (%i) as %s', async (_codeName, code, reason) => {
     const { assistant, nativeModule } = setUpAssistant();
     nativeModule.generateText.mockResolvedValue({ code });
 
