@@ -60,7 +60,8 @@ export function createAppStoreBilling(nativeModule: AppStoreBillingModule): Bill
       return;
     }
     // Another transaction can still grant Pro: a repurchase, or Family Sharing.
-    const { transactions = [] } = await queryTransactions();
+    const { code, transactions = [] } = await queryTransactions();
+    if (code !== 'success') return;
     const otherTransactions = transactions.filter(({ id }) => id !== update.id);
     emitEntitlement(getEntitlement([update, ...otherTransactions]));
   }

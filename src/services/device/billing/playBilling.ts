@@ -89,18 +89,26 @@ export function createPlayBilling(nativeModule: PlayBillingModule): Billing {
     return createFailure(result.responseCode);
   }
 
-  async function restore(): Promise<RestoreResult> {
+  async function restoreFromCache(): Promise<RestoreResult> {
     const result = await queryPurchases();
     if (result.responseCode !== ResponseCode.OK) return createFailure(result.responseCode);
     const entitlement = getEntitlement(result);
     if (entitlement === 'active') return { status: 'restored' };
     if (entitlement === 'pending') return { status: 'pending' };
     if (getProPurchases(result).length > 0) return { status: 'failed', reason: 'storeError' };
+    return { status: 'nothingToRestore' };
+  }
+
+  async function restore(): Promise<RestoreResult> {
+    const result = await restoreFromCache();
+    if (result.status !== 'nothingToRestore') return result;
 
     // The Play Store cache expires offline, so an empty list is proof only if Play is reachable.
     if (!(await isOnline(nativeModule))) return { status: 'failed', reason: 'offline' };
     const price = await getPrice();
-    return price.status === 'failed' ? price : { status: 'nothingToRestore' };
+    if (price.status === 'failed') return price;
+    // A payment can complete, or the cache can refill, during the product query.
+    return restoreFromCache();
   }
 
   // On Play a restore shows no UI, so it doubles as the entitlement check.

@@ -136,6 +136,15 @@ describe('App Store transaction updates', () => {
     expect(listener.mock.calls).toEqual([['active']]);
   });
 
+  it('does not report a refund when the query for other transactions fails', async () => {
+    const { nativeModule, listener, emitUpdate } = setUpAppStoreBilling();
+    nativeModule.queryTransactions.mockRejectedValue(new Error('Native failure'));
+
+    await emitUpdate(REVOKED);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   it.each([
     ['an unverified transaction', UNVERIFIED],
     ['another product', createTransaction({ productId: 'other_product' })],

@@ -101,6 +101,16 @@ describe('Play restore', () => {
     expect(await billing.restore()).toEqual({ status: 'nothingToRestore' });
   });
 
+  it('restores a purchase that arrives during the product query', async () => {
+    const { billing, nativeModule } = setUpPlayBilling();
+    nativeModule.queryProduct.mockImplementation(async () => {
+      nativeModule.queryPurchases.mockResolvedValue(createResultWithPurchase());
+      return { responseCode: PlayCode.OK, formattedPrice: '₹299.00' };
+    });
+
+    expect(await billing.restore()).toEqual({ status: 'restored' });
+  });
+
   it('fails as offline for an empty list without a network', async () => {
     const { billing, nativeModule } = setUpPlayBilling();
     nativeModule.isNetworkValidated.mockResolvedValue(false);
