@@ -1,5 +1,5 @@
 import { describeGains, describeOutcome, describeRealValue } from './answers/planAnswers';
-import { joinSentences } from './answers/sentences';
+import { joinSentences } from './answers/compose';
 import { describeSipTotals, describeTrackedSip } from './answers/sipAnswers';
 import type { AssistantContext, ComputedAnswer } from './types';
 

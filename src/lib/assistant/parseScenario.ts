@@ -10,7 +10,10 @@ export function parseScenario(question: string, currentInputs: PlanInputs): Plan
   const tokens = tokenizeText(question);
   const result = readScenario(tokens, currentInputs);
   if (result.status !== 'parsed') return null;
-  // These questions ask about the duration, so one set of inputs does not answer them.
-  if (hasTag(tokens, 'when') || 'delayYears' in result.statedValues) return null;
-  return result.inputs;
+
+  const { inputs, statedValues } = result;
+  // These ask for a date, a difference or a conversion, not for the result of one set of inputs.
+  const asksOtherResult =
+    hasTag(tokens, 'when') || 'delayYears' in statedValues || 'futureAmount' in statedValues;
+  return asksOtherResult ? null : inputs;
 }

@@ -15,9 +15,9 @@ function createModePrompt({ mode, amount }: PlanInputs): string {
     case 'sip':
       return `What if I step up ${formatPercent(DEFAULT_STEP_UP_PCT)} a year?`;
     case 'stepup':
-      return 'What if I skip the step-up?';
+      return 'What if my plan has no step-up?';
     case 'lumpsum':
-      return 'What if I invest double?';
+      return 'What if I double my lump sum?';
     case 'goal':
       return `What if I already have ${formatRupeesLabel(amount * EXAMPLE_SAVINGS_FRACTION)}?`;
   }

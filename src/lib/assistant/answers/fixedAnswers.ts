@@ -16,9 +16,10 @@ export const CLARIFYING_QUESTIONS: Record<Ambiguity, string> = {
   mixedModes:
     'I can work out a lump sum or a monthly SIP, one at a time. Which amount shall I start with?',
   missingAmount: 'How much would you invest? Try “5k a month” or “2 lakh one time”.',
+  missingStepUp: 'By how much would you step up each year? Try “10%”.',
   missingTarget: 'What amount would you like to reach? Try “target 1 crore”.',
-  missingYears: 'How many years from now is that?',
-  fractionalYears: 'I work in whole years. How many years should I use?',
+  missingYears: 'How many years from now is that? Try “20 years”.',
+  fractionalYears: 'I work in whole years. How many should I use? Try “3 years”.',
 };
 
 /** A term precedes the more general terms that questions about it also mention. */

@@ -1,6 +1,6 @@
 import type { PlanInputs } from '../../../types/models';
 import { calculateGoalMonthlyAmount } from '../../calculations/goal';
-import { calculateGoalInflation } from '../../calculations/inflation';
+import { calculateGoalInflation, calculateRealValue } from '../../calculations/inflation';
 import { calculateProjection, getHeadlineAmount } from '../../calculations/projection';
 import { estimateTax, TAX_RULES } from '../../calculations/tax';
 import { formatPercent, formatYears } from '../../format/quantities';
@@ -13,7 +13,7 @@ export function describeInvestment(inputs: PlanInputs): string {
     case 'sip':
       return `${amount} a month`;
     case 'stepup':
-      return `${amount} a month with a yearly step-up of ${formatPercent(inputs.stepUpPct)}`;
+      return `${amount} a month, rising ${formatPercent(inputs.stepUpPct)} a year,`;
     case 'lumpsum':
       return `${amount} invested once`;
     case 'goal': {
@@ -71,6 +71,11 @@ export function describeRealValue(inputs: PlanInputs): string {
   }
   const { realTarget, inflatedTarget, inflatedMonthlyAmount } = calculateGoalInflation(inputs);
   return `${assumption}, the target is worth ${formatRupeesShort(realTarget)} in today’s money. Keeping its value takes ${formatRupeesShort(inflatedTarget)}, or ${formatRupees(inflatedMonthlyAmount)} a month.`;
+}
+
+export function describeFutureAmount(amount: number, { inflationPct, years }: PlanInputs): string {
+  const realValue = calculateRealValue(amount, inflationPct, years);
+  return `At ${formatPercent(inflationPct)} inflation, ${formatRupeesShort(amount)} in ${formatYears(years)} is worth ${formatRupeesShort(realValue)} in today’s money.`;
 }
 
 export function describeTax(inputs: PlanInputs): string {

@@ -1,6 +1,7 @@
 import type { CalendarDate, PlanInputs } from '../../../types/models';
 import { formatQuantity, formatYears } from '../../format/quantities';
 import { INPUT_LIMITS } from '../../limits';
+import type { BasePlan } from '../basePlan';
 import type { InputRole } from '../parser/roleRules';
 import type { Scenario } from '../parser/scenario';
 import { hasTag, type Token } from '../parser/tokenize';
@@ -8,20 +9,15 @@ import type { ComputedAnswer } from '../types';
 import { CLARIFYING_QUESTIONS } from './fixedAnswers';
 import {
   describeDifference,
+  describeFutureAmount,
   describeGains,
   describeGoalStepUp,
   describeOutcome,
   describeRealValue,
   describeTax,
 } from './planAnswers';
-import { joinSentences } from './sentences';
+import { createAnswer, joinSentences } from './compose';
 import { answerTargetTime, describeTargetTime } from './targetAnswer';
-
-/** The plan that a question changes, and its name in a comparison. */
-export interface BasePlan {
-  inputs: PlanInputs;
-  label: string;
-}
 
 const INPUT_LABELS: Record<InputRole, string> = {
   monthlyAmount: 'monthly amount',
@@ -34,10 +30,6 @@ const INPUT_LABELS: Record<InputRole, string> = {
   years: 'duration',
 };
 
-export function createClarification(text: string): ComputedAnswer {
-  return { kind: 'clarification', text, scenarioInputs: null };
-}
-
 function describeClampedValues({ clampedValues }: Scenario): string[] {
   return clampedValues.map(({ role, value }) => {
     const { max, unit } = INPUT_LIMITS[role];
@@ -49,10 +41,14 @@ function describeClampedValues({ clampedValues }: Scenario): string[] {
 /** The plan keeps its end date, so a late start leaves fewer years. */
 function answerDelay(inputs: PlanInputs, delayYears: number): ComputedAnswer {
   if (!Number.isInteger(delayYears)) {
-    return createClarification('I work in whole years. Shall we try “What if I wait 1 year?”');
+    return createAnswer(
+      'clarification',
+      'I work in whole years. Shall we try “What if I wait 1 year?”',
+    );
   }
   if (delayYears >= inputs.years) {
-    return createClarification(
+    return createAnswer(
+      'clarification',
       `This plan runs for ${formatYears(inputs.years)}, so that wait leaves no time to invest. Shall we try a longer plan?`,
     );
   }
@@ -73,10 +69,12 @@ function answerTopic(
 ): ComputedAnswer {
   const isGoal = inputs.mode === 'goal';
   const hasStatedValues = Object.keys(statedValues).length > 0;
-  const { delayYears, target = isGoal ? inputs.amount : null } = statedValues;
+  const { delayYears, futureAmount, target = isGoal ? inputs.amount : null } = statedValues;
 
+  if (futureAmount !== undefined)
+    return createAnswer('computed', describeFutureAmount(futureAmount, inputs));
   if (hasTag(tokens, 'when')) {
-    if (target === null) return createClarification(CLARIFYING_QUESTIONS.missingTarget);
+    if (target === null) return createAnswer('clarification', CLARIFYING_QUESTIONS.missingTarget);
     return answerTargetTime(inputs, target, currentDate);
   }
   if (delayYears !== undefined || (hasTag(tokens, 'delay') && !hasStatedValues)) {

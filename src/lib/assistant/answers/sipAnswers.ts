@@ -5,7 +5,7 @@ import type { TrackStatus } from '../../calculations/valuation';
 import { formatDate, formatMonthYear } from '../../format/dates';
 import { formatCount, formatPercent, formatPercentChange } from '../../format/quantities';
 import { formatRupees, formatRupeesShort } from '../../format/rupees';
-import { joinSentences } from './sentences';
+import { joinSentences } from './compose';
 
 const TRACK_STATUS_PHRASES: Record<TrackStatus, string> = {
   ahead: 'ahead of',

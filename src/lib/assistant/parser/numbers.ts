@@ -25,6 +25,8 @@ const SCALE_WORDS = new Map<string, number>([
   ...Object.entries({ karod: CRORE, karor: CRORE, cror: CRORE, billion: 100 * CRORE }),
 ]);
 
+export const NUMBER_VOCABULARY = [...SCALE_WORDS.keys(), ...NUMBER_WORDS.keys()];
+
 export interface NumberMatch {
   value: number;
   /** The product of the scale words that end the number; 1 when it has none. */

@@ -1,4 +1,4 @@
-import { INPUT_LIMITS, LAKH } from '../../limits';
+import { CRORE, INPUT_LIMITS, LAKH } from '../../limits';
 import type { Tag } from './keywords';
 import type { Unit } from './quantities';
 
@@ -8,6 +8,10 @@ export type Role =
   | InputRole
   /** The amount of the mode in use. */
   | 'amount'
+  /** A percentage that no keyword describes. */
+  | 'rate'
+  /** An amount to convert to today's money. */
+  | 'futureAmount'
   | 'age'
   | 'endAge'
   | 'endYear'
@@ -31,8 +35,8 @@ export interface RoleRule {
   distance?: number;
   /** A keyword that is absent between the number and its `before` keyword. */
   unless?: Tag;
-  /** A keyword anywhere in the question. */
-  anywhere?: Tag;
+  /** Keywords that all occur, anywhere in the question. */
+  anywhere?: Tag[];
   min?: number;
   max?: number;
 }
@@ -53,36 +57,44 @@ export const ROLE_RULES: Record<Unit, RoleRule[]> = {
     ...REPLACED_VALUE_RULES,
     { role: 'ignored', before: 'label' },
     { role: 'ignored', before: 'otherMoney', distance: 3, unless: 'invest' },
-    { role: 'ignored', after: 'otherMoney' },
     { role: 'otherSchedule', near: 'otherInterval' },
     { role: 'otherSchedule', near: 'yearly' },
     { role: 'otherSchedule', after: 'every' },
     { role: 'target', before: 'target', distance: 2, unless: 'invest', min: LAKH + 1 },
+    { role: 'ignored', after: 'otherMoney' },
     { role: 'lumpSum', near: 'once' },
     { role: 'ignored', after: 'otherMoney', near: 'monthly', distance: 2 },
     { role: 'monthlyAmount', near: 'monthly', max: MAX_MONTHLY_AMOUNT },
     { role: 'monthlyAmount', near: 'sip', max: MAX_MONTHLY_AMOUNT },
     { role: 'monthlyAmount', before: 'invest', after: 'monthly' },
-    { role: 'target', near: 'target' },
+    { role: 'monthlyAmount', after: 'monthly', distance: 2, max: MAX_IMPLIED_MONTHLY_AMOUNT },
+    { role: 'target', near: 'target', min: INPUT_LIMITS.target.min },
     { role: 'existingSavings', near: 'savings' },
-    { role: 'existingSavings', near: 'savings', distance: 2, anywhere: 'target', min: LAKH },
+    { role: 'existingSavings', near: 'savings', distance: 2, anywhere: ['target'], min: LAKH },
     { role: 'target', before: 'target', distance: 5, unless: 'invest', min: LAKH },
     { role: 'lumpSum', near: 'once', distance: 3 },
     { role: 'lumpSum', near: 'impliesOnce', distance: 2 },
-    { role: 'target', anywhere: 'asksDeposit', min: INPUT_LIMITS.target.min },
+    { role: 'target', anywhere: ['asksDeposit'], min: INPUT_LIMITS.target.min },
     { role: 'monthlyAmount', near: 'monthly', distance: 3, max: MAX_IMPLIED_MONTHLY_AMOUNT },
     { role: 'monthlyAmount', near: 'sip', distance: 3, max: MAX_IMPLIED_MONTHLY_AMOUNT },
     { role: 'monthlyAmount', before: 'to', near: 'sip', distance: 2, max: MAX_MONTHLY_AMOUNT },
-    { role: 'lumpSum', anywhere: 'once' },
+    { role: 'lumpSum', anywhere: ['once'] },
     { role: 'amount', max: MAX_IMPLIED_MONTHLY_AMOUNT },
-    { role: 'lumpSum', anywhere: 'impliesOnce' },
+    { role: 'lumpSum', anywhere: ['impliesOnce'] },
     { role: 'lumpSum', near: 'invest' },
-    { role: 'target', anywhere: 'when' },
-    { role: 'lumpSum', anywhere: 'grows' },
-    { role: 'target', anywhere: 'target' },
-    { role: 'target', anywhere: 'deadline' },
+    { role: 'target', anywhere: ['when'] },
+    { role: 'futureAmount', anywhere: ['inflation'] },
+    { role: 'lumpSum', anywhere: ['grows'] },
+    { role: 'target', anywhere: ['target'] },
+    { role: 'target', anywhere: ['deadline', 'years'] },
+    { role: 'target', anywhere: ['deadline', 'months'] },
+    { role: 'target', after: 'by' },
     { role: 'monthlyAmount', near: 'monthly' },
-    { role: 'target', anywhere: 'monthly', min: MAX_MONTHLY_AMOUNT },
+    { role: 'target', anywhere: ['monthly'], min: MAX_MONTHLY_AMOUNT },
+    { role: 'monthlyAmount', anywhere: ['monthly', 'whatIf'] },
+    { role: 'lumpSum', anywhere: ['invest'] },
+    { role: 'unclearAmount', after: 'for' },
+    { role: 'target', anywhere: ['years'], min: CRORE },
     { role: 'unclearAmount' },
   ],
   percent: [
@@ -93,24 +105,30 @@ export const ROLE_RULES: Record<Unit, RoleRule[]> = {
     { role: 'returnPct', before: 'return' },
     { role: 'inflationPct', after: 'inflation' },
     { role: 'stepUpPct', after: 'stepUp' },
-    { role: 'returnPct', after: 'return' },
+    { role: 'returnPct', after: 'return', distance: 2, unless: 'yearly' },
     { role: 'unclear', after: 'otherMoney' },
     { role: 'ignored', near: 'tax', distance: 2 },
+    { role: 'ignored', before: 'impliesOnce', after: 'increase' },
     { role: 'stepUpPct', before: 'stepUp', distance: 4 },
     { role: 'returnPct', before: 'return', distance: 3 },
     { role: 'inflationPct', before: 'inflation', distance: 3 },
     { role: 'stepUpPct', after: 'stepUp', distance: 2 },
-    { role: 'stepUpPct', before: 'increase', anywhere: 'yearly', distance: 5 },
+    { role: 'stepUpPct', before: 'increase', anywhere: ['yearly'], distance: 5 },
     { role: 'returnPct', near: 'at' },
-    { role: 'stepUpPct', after: 'increase', anywhere: 'yearly', distance: 3 },
-    { role: 'stepUpPct', near: 'more', anywhere: 'yearly', distance: 3 },
-    { role: 'stepUpPct', before: 'extra', anywhere: 'yearly', distance: 2 },
+    { role: 'stepUpPct', after: 'increase', anywhere: ['yearly'], distance: 3 },
+    { role: 'stepUpPct', near: 'more', anywhere: ['yearly'], distance: 3 },
+    { role: 'stepUpPct', before: 'extra', anywhere: ['yearly'], distance: 2 },
     { role: 'ignored', before: 'otherMoney', distance: 3 },
+    { role: 'stepUpPct', near: 'increase', anywhere: ['stepUp'], distance: 3 },
+    { role: 'stepUpPct', before: 'joiner', after: 'increase' },
+    { role: 'stepUpPct', near: 'increase', anywhere: ['every'], distance: 3 },
+    { role: 'returnPct', near: 'performance' },
     { role: 'amount', near: 'increase', distance: 4 },
     { role: 'amount', near: 'decrease', distance: 4 },
     { role: 'amount', after: 'more' },
     { role: 'amount', after: 'less' },
-    { role: 'returnPct' },
+    { role: 'stepUpPct', before: 'by', anywhere: ['yearly'] },
+    { role: 'rate' },
   ],
   years: [
     ...REPLACED_VALUE_RULES,
@@ -125,7 +143,10 @@ export const ROLE_RULES: Record<Unit, RoleRule[]> = {
     { role: 'years' },
   ],
   times: [
-    { role: 'years', near: 'duration' },
+    { role: 'unclear', near: 'alternative' },
+    { role: 'unclear', before: 'by', anywhere: ['increase'] },
+    { role: 'monthlyAmount', after: 'sip' },
+    { role: 'years', near: 'duration', distance: 2 },
     { role: 'years', near: 'years' },
     { role: 'returnPct', near: 'return' },
     { role: 'stepUpPct', near: 'stepUp' },
@@ -135,7 +156,7 @@ export const ROLE_RULES: Record<Unit, RoleRule[]> = {
   ],
   calendarYear: [
     { role: 'ignored', before: 'start', distance: 3 },
-    { role: 'endYear', near: 'deadline', distance: 2 },
+    { role: 'endYear', anywhere: ['deadline'] },
   ],
   none: [
     { role: 'ignored', before: 'label' },
@@ -148,6 +169,7 @@ export const ROLE_RULES: Record<Unit, RoleRule[]> = {
     { role: 'stepUpPct', before: 'stepUp', distance: 2 },
     { role: 'ignored', near: 'from' },
     { role: 'returnPct', near: 'return' },
+    { role: 'returnPct', before: 'return', distance: 2 },
     { role: 'years', before: 'duration', distance: 2 },
     { role: 'years', before: 'years', distance: 2 },
     { role: 'endAge', near: 'endAge', min: 15 },

@@ -1,8 +1,9 @@
 import type { PlanInputs, PlanMode } from '../../../types/models';
 import { getPlanDeposits } from '../../calculations/projection';
 import { AMOUNT_KINDS, clampToLimit, INPUT_LIMITS, isWithinLimit } from '../../limits';
-import type { InputRole, Role } from './roleRules';
-import type { Slot } from './slots';
+import { findQuantities } from './quantities';
+import type { InputRole } from './roleRules';
+import { applySlots, type StatedValues } from './statedValues';
 import { hasTag, type Token } from './tokenize';
 import { findWhatIfSlots } from './whatIfSlots';
 
@@ -12,12 +13,10 @@ export type Ambiguity =
   | 'otherSchedule'
   | 'mixedModes'
   | 'missingAmount'
+  | 'missingStepUp'
   | 'missingTarget'
   | 'missingYears'
   | 'fractionalYears';
-
-/** The values that the question states, after relative changes and before clamping. */
-export type StatedValues = Partial<Record<Role, number>>;
 
 export interface Scenario {
   inputs: PlanInputs;
@@ -30,46 +29,6 @@ export type ScenarioResult =
   | { status: 'none' }
   | { status: 'ambiguous'; ambiguity: Ambiguity }
   | ({ status: 'parsed' } & Scenario);
-
-/** An amount that no keyword describes is of the kind that the base plan has. */
-function resolveRole({ role, operation }: Slot, slots: Slot[], mode: PlanMode): Role {
-  const hasTarget = mode === 'goal' || slots.some((slot) => slot.role === 'target');
-  const isMonthlyMode = AMOUNT_KINDS[mode] === 'monthlyAmount';
-  switch (role) {
-    case 'amount':
-      return mode === 'goal' && operation !== 'multiply' ? 'monthlyAmount' : AMOUNT_KINDS[mode];
-    case 'unclearAmount':
-      return isMonthlyMode ? role : AMOUNT_KINDS[mode];
-    case 'existingSavings':
-      return hasTarget ? role : 'lumpSum';
-    default:
-      return role;
-  }
-}
-
-function applySlots(slots: Slot[], base: PlanInputs): StatedValues {
-  const { monthlyAmount } = getPlanDeposits(base);
-  const baseValues: StatedValues = {
-    ...base,
-    monthlyAmount,
-    [AMOUNT_KINDS[base.mode]]: base.amount,
-  };
-  const values: StatedValues = {};
-
-  for (const slot of slots) {
-    const role = resolveRole(slot, slots, base.mode);
-    const previousValue = values[role] ?? baseValues[role] ?? 0;
-    if (slot.operation === 'add') {
-      values[role] = previousValue + slot.value;
-    } else if (slot.operation === 'multiply') {
-      values[role] = previousValue * slot.value;
-    } else {
-      const isConflict = role in values && role !== 'age' && previousValue !== slot.value;
-      values[isConflict && !slot.isOverride ? 'unclear' : role] = slot.value;
-    }
-  }
-  return values;
-}
 
 function selectMode(values: StatedValues, tokens: Token[], baseMode: PlanMode): PlanMode {
   // "When do I reach 1 crore?" measures the plan against the target instead of replacing it.
@@ -99,7 +58,12 @@ function findAmbiguity(values: StatedValues, tokens: Token[], mode: PlanMode): A
   if ('lumpSum' in values || 'existingSavings' in values) return 'mixedModes';
   if ('monthlyAmount' in values) return null;
   if (hasTag(tokens, 'asksDeposit')) return 'missingTarget';
-  return hasTag(tokens, 'once') ? 'missingAmount' : null;
+  // "My rent is 15k. What if I invest that?" must not fall back to the base plan's amount.
+  const investsOtherAmount =
+    hasTag(tokens, 'invest') &&
+    !('target' in values) &&
+    findQuantities(tokens).some(({ unit }) => unit === 'rupees');
+  return investsOtherAmount || hasTag(tokens, 'once') ? 'missingAmount' : null;
 }
 
 /** Applies the what-if in `tokens` to `base`. "By 2040" is understood only with `currentYear`. */
@@ -110,9 +74,12 @@ export function readScenario(
 ): ScenarioResult {
   const slots = findWhatIfSlots(tokens);
   const removesStepUp = base.mode === 'stepup' && hasTag(tokens, 'noStepUp');
-  if (slots.length === 0 && !removesStepUp) return { status: 'none' };
+  if (slots.length === 0 && !removesStepUp) {
+    const addsStepUp = hasTag(tokens, 'stepUp') && hasTag(tokens, 'whatIf');
+    return addsStepUp ? { status: 'ambiguous', ambiguity: 'missingStepUp' } : { status: 'none' };
+  }
 
-  const statedValues = applySlots(slots, base);
+  const statedValues = applySlots(slots, tokens, base);
   const mode = selectMode(statedValues, tokens, base.mode);
   const amountKind = AMOUNT_KINDS[mode];
   const baseAmount = mode === base.mode ? base.amount : getPlanDeposits(base).monthlyAmount;

@@ -1,7 +1,7 @@
 import type { Tag } from './keywords';
-import { findQuantities, type Quantity } from './quantities';
+import { findQuantities, type Quantity, type Unit } from './quantities';
 import { type Role, ROLE_RULES, type RoleRule } from './roleRules';
-import { hasTag, type Token } from './tokenize';
+import { hasTag, isUnknownWord, type Token } from './tokenize';
 
 /** One number of the question and its effect on an input. */
 export interface Slot {
@@ -10,13 +10,20 @@ export interface Slot {
   value: number;
   /** Whether it may replace an earlier slot of the same role: "from 5000 to 8000". */
   isOverride: boolean;
+  clauseIndex: number;
+}
+
+const AMOUNT_ROLES: Role[] = ['monthlyAmount', 'lumpSum', 'target', 'amount'];
+
+export function setsAmount({ role, operation }: Slot): boolean {
+  return operation === 'set' && AMOUNT_ROLES.includes(role);
 }
 
 /** The keywords that satisfy `rule`, or null when a condition fails. */
 function matchRule(rule: RoleRule, quantity: Quantity, tokens: Token[]): Token[] | null {
   const { distance = 1, min = 0, max = Infinity } = rule;
   if (quantity.value < min || quantity.value > max) return null;
-  if (rule.anywhere && !hasTag(tokens, rule.anywhere)) return null;
+  if (rule.anywhere?.some((tag) => !hasTag(tokens, tag))) return null;
 
   const before = quantity.before.slice(0, distance);
   const after = quantity.after.slice(0, distance);
@@ -40,8 +47,9 @@ function findRole(quantity: Quantity, tokens: Token[]): { role: Role; keywords: 
     const keywords = matchRule(rule, quantity, tokens);
     if (keywords) return { role: rule.role, keywords };
   }
-  // A number without a unit counts the word that follows it ("2 kids"); alone, it is unclear.
-  const isAlone = quantity.unit === 'none' && quantity.after.length === 0;
+  // A number without a unit describes a word beside it ("2 kids", "niece is 4"), if there is one.
+  const { unit, before, after } = quantity;
+  const isAlone = unit === 'none' && after.length === 0 && !before.some(isUnknownWord);
   return { role: isAlone ? 'unclear' : 'ignored', keywords: [] };
 }
 
@@ -52,8 +60,9 @@ function findChangeKeyword({ before, after }: Quantity, tokens: Token[]): Token 
   const isComparative = (token: Token) => hasTag([token], 'more', 'less');
 
   if (hasTag([previousWord], 'to', 'from')) return undefined;
-  if (hasTag([previousWord], 'by'))
+  if (hasTag([previousWord], 'by')) {
     return before.find((token) => isVerb(token) || isComparative(token));
+  }
   if (isVerb(previousWord) && !hasTag([after[0]], 'to')) return previousWord;
   if (hasTag([previousWord], 'extra')) return previousWord;
   // In "5000 increasing 10% yearly" the verb belongs to the step-up.
@@ -62,8 +71,14 @@ function findChangeKeyword({ before, after }: Quantity, tokens: Token[]): Token 
 }
 
 function createSlot(role: Role, quantity: Quantity, changeKeyword?: Token): Slot {
-  const { value, unit, before } = quantity;
-  const slot: Slot = { role, operation: 'set', value, isOverride: hasTag(before, 'whatIf', 'to') };
+  const { value, unit, before, clauseIndex } = quantity;
+  const slot: Slot = {
+    role,
+    operation: 'set',
+    value,
+    isOverride: hasTag(before, 'whatIf', 'to'),
+    clauseIndex,
+  };
   if (unit === 'times') return { ...slot, operation: 'multiply' };
 
   const change = hasTag([changeKeyword], 'decrease', 'less') ? -value : value;
@@ -79,16 +94,22 @@ function createSlot(role: Role, quantity: Quantity, changeKeyword?: Token): Slot
 export function findSlots(tokens: Token[]): Slot[] {
   const usedKeywords = new Set<Token | undefined>();
   const slots: Slot[] = [];
+  let replacedUnit: Unit | null = null;
 
   for (const quantity of findQuantities(tokens)) {
     const usedIndex = quantity.before.findIndex((token) => usedKeywords.has(token));
     if (usedIndex >= 0) quantity.before = quantity.before.slice(0, usedIndex);
 
+    // "Instead of 10 years, make it 15": the new value has the unit of the one that it replaces.
+    if (replacedUnit && quantity.unit === 'none') quantity.unit = replacedUnit;
+    replacedUnit = hasTag([quantity.before[0]], 'negation', 'from') ? quantity.unit : null;
+
     const { role, keywords } = findRole(quantity, tokens);
     const isAbsolute = role === 'stepUpPct' || role === 'delayYears';
     const changeKeyword = isAbsolute ? undefined : findChangeKeyword(quantity, tokens);
-    for (const keyword of [...keywords, changeKeyword, quantity.unitToken])
+    for (const keyword of [...keywords, changeKeyword, quantity.unitToken]) {
       usedKeywords.add(keyword);
+    }
     if (role !== 'ignored') slots.push(createSlot(role, quantity, changeKeyword));
   }
   return slots;

@@ -1,27 +1,41 @@
-/** Shorter words are one edit away from too many others. */
-const MIN_CORRECTED_LENGTH = 5;
+// Shorter words are one edit away from too many others.
+const MIN_TRANSPOSED_LENGTH = 4;
+const MIN_EDITED_LENGTH = 5;
 
-/** True when one substitution, insertion, deletion or transposition turns `word` into `candidate`. */
-function isOneEditApart(word: string, candidate: string): boolean {
+/** Whether one transposition, substitution, deletion or insertion turns `word` into `candidate`. */
+function isTypoOf(word: string, candidate: string): boolean {
+  if (Math.abs(word.length - candidate.length) > 1) return false;
+
   let index = 0;
   while (index < word.length && word[index] === candidate[index]) index++;
 
   const hasSameSuffix = (wordOffset: number, candidateOffset: number) =>
     word.slice(index + wordOffset) === candidate.slice(index + candidateOffset);
   const isTransposed = word[index] === candidate[index + 1] && word[index + 1] === candidate[index];
-  return (
-    hasSameSuffix(1, 1) ||
-    hasSameSuffix(1, 0) ||
-    hasSameSuffix(0, 1) ||
-    (isTransposed && hasSameSuffix(2, 2))
-  );
+  if (isTransposed && hasSameSuffix(2, 2)) return true;
+  if (word.length < MIN_EDITED_LENGTH) return false;
+  return hasSameSuffix(1, 1) || hasSameSuffix(1, 0) || hasSameSuffix(0, 1);
 }
 
-/** The first of `knownWords` that starts with the same letter as `word` and is one edit away. */
-export function findClosestWord(word: string, knownWords: Iterable<string>): string | null {
-  if (word.length < MIN_CORRECTED_LENGTH) return null;
-  for (const candidate of knownWords) {
-    if (candidate[0] === word[0] && isOneEditApart(word, candidate)) return candidate;
+/** Known words by their first letter, which a typo is assumed to keep. */
+export type Vocabulary = Map<string, Set<string>>;
+
+export function createVocabulary(words: string[]): Vocabulary {
+  const vocabulary: Vocabulary = new Map();
+  for (const word of words) {
+    const initial = word.charAt(0);
+    vocabulary.set(initial, (vocabulary.get(initial) ?? new Set<string>()).add(word));
   }
-  return null;
+  return vocabulary;
+}
+
+/** The known stem of `word`, else a known word one edit away, else `word` itself. */
+export function correctSpelling(word: string, vocabulary: Vocabulary): string {
+  const candidates = vocabulary.get(word.charAt(0));
+  if (!candidates || candidates.has(word) || word.length < MIN_TRANSPOSED_LENGTH) return word;
+
+  const stem = word.replace(/(ing|ed)$/, '');
+  if (candidates.has(stem)) return stem;
+  if (stem !== word && candidates.has(`${stem}e`)) return `${stem}e`;
+  return [...candidates].find((candidate) => isTypoOf(word, candidate)) ?? word;
 }

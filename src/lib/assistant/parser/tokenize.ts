@@ -1,13 +1,13 @@
 import { KEYWORDS, PHRASE_REWRITES, splitKeywords, type Tag } from './keywords';
-import { readNumber } from './numbers';
-import { findClosestWord } from './spelling';
+import { NUMBER_VOCABULARY, readNumber } from './numbers';
+import { correctSpelling, createVocabulary } from './spelling';
 
 export interface Token {
   /** Empty for a number or an unknown word. */
   tags: Tag[];
   /** Null unless the token is a number. */
   value: number | null;
-  /** The unit that the number's own spelling gives it: "5 lakh", "double". */
+  /** The unit that the number's own spelling gives it: "5 lakh", "2,050", "double". */
   unit?: 'rupees' | 'times';
   clauseIndex: number;
 }
@@ -24,15 +24,19 @@ const WORD_PATTERN = /(\d{1,3}(,\d{2,3})*,\d{3}(?!\d)|\d+)(\.\d+)?|[a-z]+|[₹%@
 const CLAUSE_SEPARATORS = ',.;?!\n';
 
 const tagsByKeyword = new Map<string, Tag[]>();
-for (const tag of Object.keys(KEYWORDS) as Tag[]) {
+for (const tag of Object.keys(KEYWORDS) as (keyof typeof KEYWORDS)[]) {
   for (const keyword of splitKeywords(KEYWORDS[tag])) {
     tagsByKeyword.set(keyword, [...(tagsByKeyword.get(keyword) ?? []), tag]);
   }
 }
-const knownWords = new Set([...tagsByKeyword.keys()].flatMap((keyword) => keyword.split(' ')));
+const vocabulary = createVocabulary([
+  ...NUMBER_VOCABULARY,
+  ...FACTOR_WORDS.keys(),
+  ...[...tagsByKeyword.keys()].flatMap((keyword) => keyword.split(' ')),
+]);
 
 /** "Rs.5,000/- p.m." → ["rs", "5,000", "pm"]. */
-export function splitWords(text: string): string[] {
+function splitWords(text: string): string[] {
   const normalizedText = text
     .toLowerCase()
     .replace(/['’]/g, '')
@@ -49,15 +53,17 @@ function normalizeWords(text: string): string[] {
     sentence = sentence.replaceAll(` ${phrase} `, ` ${replacement} `);
   }
   const words = sentence.split(' ').filter(Boolean);
-  return words.map((word, index) => {
-    const isKnown = knownWords.has(word) || FACTOR_WORDS.has(word) || readNumber(words, index);
-    return isKnown ? word : (findClosestWord(word, knownWords) ?? word);
-  });
+  return words.map((word) => correctSpelling(word, vocabulary));
 }
 
-function readKeyword(words: string[], index: number): { tags: Tag[]; endIndex: number } | null {
+/** The longest keyword that starts at `index` and ends after `minEndIndex`. */
+function readKeyword(
+  words: string[],
+  index: number,
+  minEndIndex: number,
+): { tags: Tag[]; endIndex: number } | null {
   const lastEndIndex = Math.min(words.length, index + MAX_KEYWORD_WORD_COUNT);
-  for (let endIndex = lastEndIndex; endIndex > index; endIndex--) {
+  for (let endIndex = lastEndIndex; endIndex > minEndIndex; endIndex--) {
     const tags = tagsByKeyword.get(words.slice(index, endIndex).join(' '));
     if (tags) return { tags, endIndex };
   }
@@ -66,6 +72,10 @@ function readKeyword(words: string[], index: number): { tags: Tag[]; endIndex: n
 
 export function hasTag(tokens: readonly (Token | undefined)[], ...tags: Tag[]): boolean {
   return tokens.some((token) => token?.tags.some((tag) => tags.includes(tag)));
+}
+
+export function isUnknownWord({ tags, value }: Token): boolean {
+  return tags.length === 0 && value === null;
 }
 
 export function removeFillers(tokens: Token[]): Token[] {
@@ -80,7 +90,7 @@ function retagNegatedModes(tokens: Token[]): void {
     const isNegated =
       isNegatedBy(words[index - 1], 'negation') || isNegatedBy(words[index + 1], 'negationSuffix');
     if (isNegated && hasTag([token], 'sip', 'monthly', 'once', 'stepUp')) {
-      token.tags = hasTag([token], 'stepUp') ? ['noStepUp'] : [];
+      token.tags = hasTag([token], 'stepUp') ? ['noStepUp'] : ['negatedMode'];
     }
   });
 }
@@ -92,8 +102,9 @@ export function tokenizeText(text: string): Token[] {
 
   for (let index = 0; index < words.length;) {
     const word = words[index] ?? '';
-    const keyword = readKeyword(words, index);
-    const number = keyword ? null : readNumber(words, index);
+    // The longer match wins: "one time" is a keyword and "a lakh" is a number.
+    const number = readNumber(words, index);
+    const keyword = readKeyword(words, index, number?.endIndex ?? index);
     const factor = FACTOR_WORDS.get(word);
     index = keyword?.endIndex ?? number?.endIndex ?? index + 1;
 
@@ -103,7 +114,7 @@ export function tokenizeText(text: string): Token[] {
       if (keyword.tags.includes('clauseStart')) clauseIndex++;
       tokens.push({ tags: keyword.tags, value: null, clauseIndex });
     } else if (number) {
-      const unit = number.scale > 1 ? 'rupees' : undefined;
+      const unit = number.scale > 1 || word.includes(',') ? 'rupees' : undefined;
       tokens.push({ tags: [], value: number.value, unit, clauseIndex });
     } else if (factor) {
       tokens.push({ tags: [], value: factor, unit: 'times', clauseIndex });

@@ -1,5 +1,9 @@
-import { findSlots, type Slot } from './slots';
-import { hasTag, type Token } from './tokenize';
+import type { Role } from './roleRules';
+import { findSlots, setsAmount, type Slot } from './slots';
+import { hasTag, isUnknownWord, type Token } from './tokenize';
+
+/** Roles that need a keyword, unlike `years`, which any duration gets. */
+const EXPLICIT_ROLES: Role[] = ['monthlyAmount', 'lumpSum', 'target', 'stepUpPct', 'delayYears'];
 
 /** Removes clauses about the past, fees or withdrawals: their numbers are not inputs. */
 function removeOtherTopics(tokens: Token[]): Token[] {
@@ -9,37 +13,60 @@ function removeOtherTopics(tokens: Token[]): Token[] {
   return tokens.filter((token) => !clauseIndexes.includes(token.clauseIndex));
 }
 
-function isYesNoQuestion(tokens: Token[]): boolean {
-  return tokens.some(
-    (token, index) =>
-      hasTag([token], 'yesNo') && tokens[index - 1]?.clauseIndex !== token.clauseIndex,
+export function asksForProduct(tokens: Token[]): boolean {
+  return (
+    hasTag(tokens, 'asksProduct') || (hasTag(tokens, 'recommendation') && hasTag(tokens, 'product'))
   );
+}
+
+function isGeneralQuestion(tokens: Token[]): boolean {
+  const firstWords = tokens.filter(
+    (token, index) => tokens[index - 1]?.clauseIndex !== token.clauseIndex,
+  );
+  return hasTag(firstWords, 'yesNo') || hasTag(tokens, 'definition', 'howTo');
 }
 
 /** The fewer inputs a question states, the more its other words must ask for a calculation. */
 function isWhatIf(slots: Slot[], tokens: Token[], endsOnOtherTopic: boolean): boolean {
-  const inputSlots = slots.filter(({ role }) => role !== 'age');
-  const inputCount = new Set(inputSlots.map(({ role }) => role)).size;
-  const asksResult = hasTag(tokens, 'whatIf', 'result', 'grows', 'asksDeposit', 'when', 'delay');
+  const roles = new Set(slots.map(({ role }) => role).filter((role) => role !== 'age'));
+  const asksResult = hasTag(tokens, 'whatIf', 'result', 'asksDeposit', 'when');
+  if (roles.size === 0 || asksForProduct(tokens) || (endsOnOtherTopic && !asksResult)) return false;
 
-  if (inputCount === 0 || (endsOnOtherTopic && !asksResult)) return false;
-  if (hasTag(tokens, 'opinion')) return inputCount > 1 && asksResult;
-  if (hasTag(tokens, 'tax') && !hasTag(tokens, 'afterTax')) {
-    return inputCount > 1 && hasTag(tokens, 'sip', 'monthly', 'once');
+  // An opinion in an earlier clause is only a preamble: "Too optimistic, try 9%".
+  const lastClauseIndex = slots.at(-1)?.clauseIndex ?? 0;
+  const closingTokens = tokens.filter(({ clauseIndex }) => clauseIndex >= lastClauseIndex);
+  if (hasTag(closingTokens, 'opinion')) {
+    return roles.size > 1 && asksResult;
   }
-  if (inputCount > 1 || asksResult) return true;
-  if (isYesNoQuestion(tokens)) return false;
+  if (hasTag(tokens, 'tax') && !hasTag(tokens, 'afterTax')) {
+    return roles.size > 1 && hasTag(tokens, 'sip', 'monthly', 'once');
+  }
 
-  const isExplicit = inputSlots.some(
-    ({ role, operation }) => operation !== 'set' || role === 'stepUpPct' || role === 'target',
+  const isExplicit = slots.some(
+    ({ role, operation }) => operation !== 'set' || EXPLICIT_ROLES.includes(role),
   );
-  const unknownWords = tokens.filter(({ tags, value }) => tags.length === 0 && value === null);
-  return isExplicit || unknownWords.length <= 1;
+  const isWholePlan = roles.has('amount') && roles.has('years');
+  if (roles.size > 1 && (isExplicit || asksResult || isWholePlan)) return true;
+  if (!asksResult && isGeneralQuestion(tokens)) return false;
+
+  // Unknown words suggest another subject: "My CIBIL is 750".
+  const unknownWordCount = closingTokens.filter(isUnknownWord).length;
+  if (isExplicit) return asksResult || unknownWordCount <= 2;
+  if (asksResult) return unknownWordCount <= 2;
+  const mayBeStatement = roles.has('amount') || roles.has('rate') || hasTag(closingTokens, 'yesNo');
+  return unknownWordCount <= (mayBeStatement ? 0 : 1);
 }
 
 /** The slots of a question that asks for a calculation; none for any other question. */
 export function findWhatIfSlots(tokens: Token[]): Slot[] {
   const relevantTokens = removeOtherTopics(tokens);
   const slots = findSlots(relevantTokens);
-  return isWhatIf(slots, relevantTokens, relevantTokens.at(-1) !== tokens.at(-1)) ? slots : [];
+  if (!isWhatIf(slots, relevantTokens, relevantTokens.at(-1) !== tokens.at(-1))) return [];
+  if (slots.some(setsAmount)) return slots;
+
+  // A removed clause may hold the only amount: "I have been investing 8k. What if I double it?"
+  const amountSlots = findSlots(tokens).filter(
+    (slot) => setsAmount(slot) && slot.role !== 'amount',
+  );
+  return [...amountSlots, ...slots];
 }

@@ -1,3 +1,0 @@
-export function joinSentences(sentences: (string | false | null | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
-}

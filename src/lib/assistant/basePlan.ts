@@ -1,0 +1,49 @@
+import type { PlanInputs, SavedPlan, TrackedSip } from '../../types/models';
+import { pickPlanInputs } from '../plans';
+import { hasTag, type Token } from './parser/tokenize';
+import type { AssistantContext } from './types';
+
+/** The plan that a question changes, and what a comparison calls it. */
+export interface BasePlan {
+  inputs: PlanInputs;
+  label: string;
+}
+
+const MAX_FRAGMENT_TOKEN_COUNT = 4;
+/** Two exchanges, so that one clarifying question or definition does not lose the scenario. */
+const FOLLOW_UP_MESSAGE_COUNT = 4;
+
+/** "25 years?" and "one time" only make sense after the previous answer. */
+export function isFragment(tokens: Token[]): boolean {
+  return tokens.length <= MAX_FRAGMENT_TOKEN_COUNT && !hasTag(tokens, 'when');
+}
+
+export function createItemBasePlan(
+  item: SavedPlan | TrackedSip,
+  currentInputs: PlanInputs,
+): BasePlan {
+  if ('mode' in item) return { inputs: pickPlanInputs(item), label: 'the saved plan' };
+
+  const { monthlyAmount: amount, returnPct, horizonYears: years, stepUpPct } = item;
+  const mode = stepUpPct > 0 ? 'stepup' : 'sip';
+  return {
+    inputs: { ...currentInputs, mode, amount, returnPct, years, stepUpPct },
+    label: 'this SIP from its start',
+  };
+}
+
+/** The previous scenario for a follow-up question, otherwise the calculator's inputs. */
+export function selectBasePlan(
+  tokens: Token[],
+  { chatMessages, currentInputs }: AssistantContext,
+): BasePlan {
+  const previousInputs = chatMessages
+    .slice(-FOLLOW_UP_MESSAGE_COUNT)
+    .findLast(({ scenarioInputs }) => scenarioInputs)?.scenarioInputs;
+  const isFollowUp =
+    isFragment(tokens) || hasTag([tokens[0]], 'joiner') || hasTag(tokens, 'followUp');
+  if (previousInputs && isFollowUp && !hasTag(tokens, 'currentPlan')) {
+    return { inputs: previousInputs, label: 'the previous answer' };
+  }
+  return { inputs: currentInputs, label: 'your current plan' };
+}

@@ -1,0 +1,133 @@
+import { computeAnswer } from '../../../src/lib/assistant/computeAnswer';
+import {
+  createChatMessage,
+  createPlanInputs,
+  createSavedPlan,
+  createTrackedSip,
+} from '../../support/factories';
+import { createContext } from './createContext';
+
+/** The answer to the last of `questions`. */
+function askInSequence(...questions: string[]) {
+  const chatMessages = [];
+  for (const question of questions) {
+    const { text, scenarioInputs } = computeAnswer(question, createContext({ chatMessages }));
+    chatMessages.push(
+      createChatMessage({ text: question }),
+      createChatMessage({ role: 'assistant', text, scenarioInputs }),
+    );
+  }
+  return chatMessages.at(-1);
+}
+
+describe('a thread', () => {
+  it('builds a follow-up on the previous scenario', () => {
+    const answer = askInSequence('10k for 20 years', 'and for 25 years?');
+
+    expect(answer.scenarioInputs).toMatchObject({ amount: 10_000, years: 25 });
+  });
+
+  it('keeps the scenario across a definition', () => {
+    const answer = askInSequence('10k for 20 years', 'what is XIRR', 'and at 10%?');
+
+    expect(answer.scenarioInputs).toMatchObject({ amount: 10_000, years: 20, returnPct: 10 });
+  });
+
+  it.each(['Explain my plan', 'When do I reach ₹1 Cr?'])(
+    'returns to the current plan for %p',
+    (question) => {
+      expect(askInSequence('10k for 20 years', question).scenarioInputs.amount).toBe(5_000);
+    },
+  );
+
+  it.each([
+    ['5 lakh for 8 years', 'one time', { mode: 'lumpsum', amount: 5_00_000, years: 8 }],
+    ['5 lakh for 8 years', 'target', { mode: 'goal', amount: 5_00_000, years: 8 }],
+    ['5 lakh for 8 years', 'monthly', { mode: 'sip', amount: 5_00_000, years: 8 }],
+    ['10k for 18 months', '2 years', { amount: 10_000, years: 2 }],
+    ['what if I step up', '8%', { mode: 'stepup', stepUpPct: 8, returnPct: 12 }],
+  ])('completes %p with the reply %p', (question, reply, expected) => {
+    expect(askInSequence(question, reply).scenarioInputs).toMatchObject(expected);
+  });
+
+  it('answers a new question that ignores a clarification', () => {
+    expect(askInSequence('5 lakh for 8 years', 'what is SIP').text).toMatch(/^A SIP/);
+  });
+});
+
+describe('saved plans', () => {
+  const context = createContext({
+    savedPlans: [
+      createSavedPlan({ name: 'Car', amount: 3_000 }),
+      createSavedPlan({ name: 'Car 2030', amount: 8_000 }),
+      createSavedPlan({ name: 'Retirement', returnPct: 9 }),
+      createSavedPlan({ name: 'My SIP', amount: 700 }),
+    ],
+  });
+
+  it('returns only the inputs of the plan with the longest matching name', () => {
+    expect(computeAnswer('show car 2030', context).scenarioInputs).toEqual(
+      createPlanInputs({ amount: 8_000 }),
+    );
+  });
+
+  it('applies a what-if to the named plan', () => {
+    expect(computeAnswer('Car for 4 years?', context).scenarioInputs).toMatchObject({
+      amount: 3_000,
+      years: 4,
+    });
+  });
+
+  it('ignores a name in a complete scenario', () => {
+    expect(
+      computeAnswer('need 2 cr for retirement in 25 years', context).scenarioInputs.returnPct,
+    ).toBe(12);
+  });
+
+  it('ignores a name in a question on another subject', () => {
+    expect(computeAnswer('is NPS good for retirement', context).kind).toBe('unsupported');
+  });
+
+  it('ignores an unquoted name made of keywords', () => {
+    expect(computeAnswer('what if I double my SIP', context).scenarioInputs.amount).toBe(10_000);
+  });
+
+  it('counts the plans', () => {
+    expect(computeAnswer('show my saved plans', context).text).toContain('You have 4 saved plans.');
+  });
+});
+
+describe('tracked SIPs', () => {
+  const valuedSip = createTrackedSip({
+    name: 'Nifty 50',
+    currentValue: 15_000,
+    currentValueAt: '2027-01-08',
+  });
+  const context = createContext({ trackedSips: [createTrackedSip(), valuedSip] });
+
+  it('totals the invested amounts', () => {
+    expect(computeAnswer('How are my SIPs doing?', context).text).toContain('₹24,000 into 2 SIPs');
+  });
+
+  it('says how many SIPs the value covers', () => {
+    expect(computeAnswer('How are my SIPs doing?', context).text).toContain(
+      '₹15,000 (+25.0%), for 1 of 2 SIPs',
+    );
+  });
+
+  it('describes one SIP by name', () => {
+    expect(computeAnswer('how is nifty 50 doing', context).text).toContain(
+      'worth ₹15,000 (+25.0%) on 8 Jan 2027, ahead of',
+    );
+  });
+
+  it('applies a what-if to the named SIP', () => {
+    expect(computeAnswer('what if I double Nifty 50', context).scenarioInputs.amount).toBe(4_000);
+  });
+
+  it('says how to add the first SIP', () => {
+    expect(computeAnswer('How are my SIPs doing?', createContext()).text).toContain(
+      'Add one in My SIPs.',
+    );
+  });
+});
