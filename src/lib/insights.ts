@@ -1,10 +1,13 @@
 import type { PlanInputs } from '../types/models';
-import { listReachedMilestones, type Milestone, MILESTONES } from './calculations/milestones';
+import { findCrossedMilestone, type Milestone, MILESTONES } from './calculations/milestones';
 import { calculateProjection, getPlanDeposits, type Projection } from './calculations/projection';
 import { compoundYearly, getDepositAmount, MONTHS_PER_YEAR } from './calculations/simulation';
-import { formatPercent, formatYears } from './format/quantities';
+import { formatMultiple, formatPercent, formatYears } from './format/quantities';
 import { formatRupees, formatRupeesLabel, formatRupeesShort } from './format/rupees';
 import { CRORE } from './limits';
+
+/** The summary card reserves room for a line of this length. */
+export const MAX_INSIGHT_LENGTH = 60;
 
 const OPTIMISTIC_RETURN_PCT = 13;
 const NOTABLE_STEP_UP_GAIN_PCT = 30;
@@ -21,7 +24,7 @@ const describeOptimisticReturn: InsightRule = ({ returnPct }) => {
 
 const describeFundedGoal: InsightRule = ({ mode }, { monthlyAmount }) => {
   if (mode !== 'goal' || monthlyAmount > 0) return null;
-  return 'Your savings could get there on their own. Just give them time!';
+  return 'Your savings could get there on their own. Give them time!';
 };
 
 const describeInflation: InsightRule = ({ inflationOn, inflationPct, years }) => {
@@ -40,7 +43,7 @@ const describeStepUpGain: InsightRule = (inputs, { finalValue }) => {
 
 const describeLargeGains: InsightRule = (_, { gainAmount, investedAmount }) => {
   if (gainAmount <= 2 * investedAmount) return null;
-  return `Your gains are ${(gainAmount / investedAmount).toFixed(1)}× what you put in. That’s compounding!`;
+  return `Gains are ${formatMultiple(gainAmount / investedAmount)} what you put in. That’s compounding!`;
 };
 
 const describeGainsCrossover: InsightRule = (_, { yearRows }) => {
@@ -48,8 +51,8 @@ const describeGainsCrossover: InsightRule = (_, { yearRows }) => {
   return row ? `In year ${row.year}, your gains overtake what you put in.` : null;
 };
 
-const describeReachedMilestone: InsightRule = (_, { finalValue, yearRows }) => {
-  const milestone = listReachedMilestones(finalValue).at(-1);
+const describeReachedMilestone: InsightRule = (inputs, { finalValue, yearRows }) => {
+  const milestone = findCrossedMilestone(getPlanDeposits(inputs).lumpSum, finalValue);
   const row = milestone && yearRows.find(({ value }) => value >= milestone.amount);
   if (!row) return null;
   return `You cross ${formatRupeesLabel(milestone.amount)} in year ${row.year}. Drop by drop!`;

@@ -37,6 +37,7 @@ export const MAX_START_YEARS_AHEAD = 5;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_FUND_NAME_LENGTH = 100;
 export const MAX_CHAT_MESSAGE_COUNT = 100;
+export const MIN_COMPARED_PLAN_COUNT = 2;
 export const MAX_COMPARED_PLAN_COUNT = 3;
 export const FREE_CAPS = { savedPlans: 10, trackedSips: 3 } as const;
 export type CappedCollection = keyof typeof FREE_CAPS;

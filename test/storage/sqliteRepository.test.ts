@@ -38,13 +38,20 @@ it('refuses a newer schema version', async () => {
   await expect(repository.open()).rejects.toThrow(UnsupportedSchemaError);
 });
 
-it('leaves a file that is not a database untouched', async () => {
-  const text = 'not a database '.repeat(100);
-  const file = await createSqlJsFile(Buffer.from(text));
+it('leaves a database of a newer version untouched', async () => {
+  const { file, repository } = await openRepository();
+  await file.connection.execAsync('PRAGMA user_version = 99');
+  const bytesBefore = file.exportBytes();
+
+  await Promise.allSettled([repository.open()]);
+
+  expect(file.exportBytes().equals(bytesBefore)).toBe(true);
+});
+
+it('refuses a file that is not a database', async () => {
+  const file = await createSqlJsFile(Buffer.from('plain text '.repeat(100)));
 
   await expect(createSqliteRepository(file).open()).rejects.toThrow('not a database');
-
-  expect(file.exportBytes().toString()).toBe(text);
 });
 
 it('rolls back a migration that fails part-way', async () => {

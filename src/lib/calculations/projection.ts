@@ -90,3 +90,10 @@ export function calculateProjection(inputs: PlanInputs): Projection {
 export function getHeadlineAmount(mode: PlanMode, projection: Projection): number {
   return mode === 'goal' ? projection.monthlyAmount : projection.finalValue;
 }
+
+/** The balance on the first day and after each year, indexed by year. */
+export function listGrowthPoints(inputs: PlanInputs) {
+  const { lumpSum } = getPlanDeposits(inputs);
+  const start = { year: 0, value: lumpSum, investedAmount: lumpSum };
+  return [start, ...calculateProjection(inputs).yearRows];
+}

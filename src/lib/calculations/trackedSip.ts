@@ -1,8 +1,11 @@
 import type { CalendarDate, SipDetails } from '../../types/models';
-import { addMonths } from './calendar';
+import { clampToLimit, INPUT_LIMITS } from '../limits';
+import { addMonths, countMonthlyDatesBefore } from './calendar';
 import { calculateInvestedBefore, countInstalmentsBefore, createSipSchedule } from './instalments';
 import { type Balance, getDepositAmount, MONTHS_PER_YEAR, simulateDeposits } from './simulation';
 import { calculateValuation, type Valuation } from './valuation';
+
+const HORIZON_EXTENSION_YEARS = 5;
 
 export interface SipSummary {
   /** The sum of the instalments dated before `currentDate`. */
@@ -44,4 +47,16 @@ export function summarizeTrackedSip(sip: SipDetails, currentDate: CalendarDate):
     isPastHorizon: currentDate >= horizonDate,
     yearEndBalances: projection.yearEndBalances,
   };
+}
+
+/** The years since `startDate`, rounded up to a month. */
+export function getElapsedYears(sip: SipDetails, currentDate: CalendarDate): number {
+  return countMonthlyDatesBefore(sip.startDate, currentDate) / MONTHS_PER_YEAR;
+}
+
+/** A horizon about five years from now, or null if the limit leaves none in the future. */
+export function getExtendedHorizon(sip: SipDetails, currentDate: CalendarDate): number | null {
+  const elapsedYears = getElapsedYears(sip, currentDate);
+  const horizonYears = clampToLimit(elapsedYears + HORIZON_EXTENSION_YEARS, INPUT_LIMITS.years);
+  return horizonYears > elapsedYears ? horizonYears : null;
 }

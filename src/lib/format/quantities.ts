@@ -1,6 +1,8 @@
 import { type InputUnit, roundToUnit } from '../limits';
 import { formatRupees } from './rupees';
 
+export const NO_VALUE = '—';
+
 /** "1 year", "3 years". Only for nouns whose plural adds an "s". */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
@@ -31,4 +33,9 @@ export function formatQuantity(value: number, unit: InputUnit): string {
     case 'years':
       return formatYears(value);
   }
+}
+
+/** "1.9×", and "240×" from 100 up. */
+export function formatMultiple(ratio: number): string {
+  return `${ratio.toFixed(ratio < 100 ? 1 : 0)}×`;
 }

@@ -40,3 +40,8 @@ export function formatRupeesLabel(amount: number): string {
 export function formatRupeesChange(amount: number, formatAmount = formatRupees): string {
   return Math.round(amount) > 0 ? `+${formatAmount(amount)}` : formatAmount(amount);
 }
+
+/** "₹11.6 L" → "₹11.6 lakh", for screen readers, which would say "litres". */
+export function spellOutUnits(text: string): string {
+  return text.replace(/(₹[\d,.]+) L\b/g, '$1 lakh').replace(/(₹[\d,.]+) Cr\b/g, '$1 crore');
+}

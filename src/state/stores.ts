@@ -1,0 +1,79 @@
+import { createStore } from 'zustand';
+import { toCalendarDate } from '../lib/format/dates';
+import { getCaps } from '../lib/limits';
+import { logError } from '../lib/logError';
+import { compareSavedPlans, compareTrackedSips } from '../lib/rows';
+import type { Services } from '../services/services';
+import type { StoredData } from '../storage/repository';
+import type { PlanDetails, SipDetails } from '../types/models';
+import { createCalculatorStore } from './calculatorStore';
+import { createCelebrationStore } from './celebrationStore';
+import { createChatStore } from './chatStore';
+import { createCollectionStore } from './collectionStore';
+import { createModelStore } from './modelStore';
+import { createPurchaseStore } from './purchaseStore';
+import { createSettingsStore } from './settingsStore';
+import { createTrackingStore } from './trackingStore';
+
+function createStores(services: Services, data: StoredData) {
+  const { repository, createId } = services;
+  const clock = createStore(() => ({ currentDate: toCalendarDate(new Date()) }));
+  const settings = createSettingsStore(repository, data.settings);
+  const getCurrentCaps = () => getCaps(settings.getState().settings.isPro);
+
+  const celebration = createCelebrationStore(repository);
+  const calculator = createCalculatorStore(data.settings, (previousInputs, nextInputs) => {
+    celebration.getState().checkMilestones(previousInputs, nextInputs).catch(logError);
+  });
+  settings.subscribe((state) => calculator.getState().applyDefaults(state.settings));
+
+  const plans = createCollectionStore<PlanDetails>({
+    initialRows: data.savedPlans,
+    compareRows: compareSavedPlans,
+    createId,
+    getMaxCount: () => getCurrentCaps().savedPlans,
+    insertRow: repository.insertSavedPlan,
+    updateRow: repository.updateSavedPlan,
+    deleteRow: repository.deleteSavedPlan,
+  });
+
+  const sips = createCollectionStore<SipDetails>({
+    initialRows: data.trackedSips,
+    compareRows: compareTrackedSips,
+    createId,
+    getMaxCount: () => getCurrentCaps().trackedSips,
+    insertRow: repository.insertTrackedSip,
+    updateRow: repository.updateTrackedSip,
+    deleteRow: repository.deleteTrackedSip,
+  });
+
+  const chat = createChatStore(services, data.chatMessages, () => ({
+    currentInputs: calculator.getState().inputs,
+    savedPlans: plans.getState().rows,
+    trackedSips: sips.getState().rows,
+    currentDate: clock.getState().currentDate,
+  }));
+
+  return {
+    clock,
+    settings,
+    calculator,
+    celebration,
+    plans,
+    sips,
+    chat,
+    model: createModelStore(services.assistant),
+    purchase: createPurchaseStore(services.billing, settings),
+    tracking: createTrackingStore(services.trackingPrompt, settings),
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** Opens the database and starts a session. Rejects if the stored data cannot be read. */
+export async function loadStores(services: Services): Promise<Stores> {
+  await services.repository.open();
+  const data = await services.repository.readAll();
+  services.repository.deleteSeenMilestones().catch(logError);
+  return createStores(services, data);
+}
