@@ -1,0 +1,48 @@
+import type { CSSAnimationKeyframes, CSSAnimationProperties } from 'react-native-reanimated';
+import type { CompanionMood } from './moods';
+
+function createLoop(durationMs: number, keyframes: CSSAnimationKeyframes): CSSAnimationProperties {
+  return {
+    animationName: keyframes,
+    animationDuration: durationMs,
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  };
+}
+
+/** A drop keeps its volume: it narrows as it stretches. */
+function createKeyframe(stretch: number, rotationDegrees = 0, translateY = 0) {
+  return {
+    transform: [
+      { translateY },
+      { rotate: `${rotationDegrees}deg` },
+      { scaleX: 1 / Math.sqrt(stretch) },
+      { scaleY: stretch },
+    ],
+  };
+}
+
+const AT_REST = createKeyframe(1);
+
+export const BODY_ANIMATIONS: Record<CompanionMood, CSSAnimationProperties> = {
+  idle: createLoop(2_800, { from: AT_REST, '50%': createKeyframe(1.035), to: AT_REST }),
+  sleeping: createLoop(4_200, { from: AT_REST, '50%': createKeyframe(0.96), to: AT_REST }),
+  excited: createLoop(440, { from: AT_REST, '50%': createKeyframe(1.1, 0, -3), to: AT_REST }),
+  thinking: createLoop(760, { from: AT_REST, '50%': createKeyframe(0.88, -2), to: AT_REST }),
+  celebrating: createLoop(750, {
+    from: AT_REST,
+    '25%': createKeyframe(1.06, -7, -7),
+    '50%': createKeyframe(0.92, 4),
+    '75%': createKeyframe(1.06, 15, -7),
+    to: AT_REST,
+  }),
+};
+
+const EYES_OPEN = { transform: [{ scaleY: 1 }] };
+
+export const BLINK_ANIMATION = createLoop(4_000, {
+  from: EYES_OPEN,
+  '94%': EYES_OPEN,
+  '97%': { transform: [{ scaleY: 0.1 }] },
+  to: EYES_OPEN,
+});
