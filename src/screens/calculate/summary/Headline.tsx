@@ -1,0 +1,95 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import { AppText } from '../../../components/shared/AppText';
+import { FittedFigure } from '../../../components/shared/FittedFigure';
+import { Icon } from '../../../components/shared/Icon';
+import { Touchable } from '../../../components/shared/Touchable';
+import { useOpenSheet } from '../../../components/sheets/SheetHost';
+import { useLayout } from '../../../hooks/useLayout';
+import { describeResult, type ResultText } from '../../../lib/format/result';
+import { useCalculator } from '../../../state/AppContext';
+import { getProjection } from '../../../state/calculatorStore';
+import type { ColorName } from '../../../theme/colors';
+import { SPACING } from '../../../theme/metrics';
+import { CAPPED_FONT_SCALE, TEXT_VARIANTS } from '../../../theme/typography';
+import { MethodSheet } from '../MethodSheet';
+import { useMilestoneEffects } from '../useMilestoneEffects';
+
+const PULSE_ANIMATION: CSSAnimationProperties = {
+  animationName: {
+    from: { transform: [{ scale: 1 }] },
+    to: { transform: [{ scale: 1.06 }] },
+  },
+  animationDuration: 375,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
+
+interface HeadlineProps {
+  variant: 'display' | 'largeAmount';
+}
+
+function useResultText(line: keyof ResultText): string {
+  return useCalculator(({ inputs }) => describeResult(inputs, getProjection(inputs))[line]);
+}
+
+function HeadlineLabel() {
+  return (
+    <AppText variant="overline" color="secondaryText" maxFontSizeMultiplier={CAPPED_FONT_SCALE}>
+      {useResultText('label')}
+    </AppText>
+  );
+}
+
+function HeadlineFigure(props: HeadlineProps & { color: ColorName }) {
+  return <FittedFigure {...props}>{useResultText('headline')}</FittedFigure>;
+}
+
+export const Headline = memo(function Headline({ variant }: HeadlineProps) {
+  const { highlightedMilestone, isCelebrating } = useMilestoneEffects();
+  return (
+    <View accessible testID={`headline-${variant}`}>
+      <HeadlineLabel />
+      <Animated.View style={[styles.figure, isCelebrating && PULSE_ANIMATION]}>
+        <HeadlineFigure
+          variant={variant}
+          color={highlightedMilestone ? 'milestoneText' : 'amountText'}
+        />
+      </Animated.View>
+    </View>
+  );
+});
+
+function DetailText() {
+  return (
+    <AppText isFigure variant="small" color="secondaryText">
+      {useResultText('detail')}
+    </AppText>
+  );
+}
+
+export function HeadlineDetail() {
+  const openSheet = useOpenSheet();
+  const { isStacked, fontScale } = useLayout();
+  const canWrap = useCalculator((state) => isStacked && state.inputs.mode === 'goal');
+  const minHeight = TEXT_VARIANTS.small.lineHeight * fontScale * (canWrap ? 2 : 1);
+
+  return (
+    <View style={[styles.detail, { minHeight }]}>
+      <DetailText />
+      <Touchable
+        accessibilityLabel="How this is calculated"
+        hitSlop={14}
+        onPress={() => openSheet(<MethodSheet />)}
+      >
+        <Icon name="information-circle-outline" size={18} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { transformOrigin: '0% 50%' },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+});

@@ -1,0 +1,68 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText, Caption } from '../../components/shared/AppText';
+import { IconButton } from '../../components/shared/Button';
+import { StackHeader } from '../../components/shared/Headers';
+import { Screen, useContentStyle } from '../../components/shared/Screen';
+import { TableBody, TableHeader } from '../../components/table/Table';
+import { useGridLayout } from '../../components/table/tableLayout';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { describePlanInputs, ESTIMATES_NOTE } from '../../lib/format/plan';
+import { formatYearTableCsv } from '../../lib/format/yearTableCsv';
+import { useCalculator, useServices } from '../../state/AppContext';
+import { getProjection } from '../../state/calculatorStore';
+import { SPACING } from '../../theme/metrics';
+import { createYearTable } from './yearTableContent';
+
+export function YearTableScreen() {
+  const { files } = useServices();
+  const contentStyle = useContentStyle();
+  const inputs = useCalculator((state) => state.inputs);
+  const content = createYearTable(inputs);
+  const grid = useGridLayout(content);
+
+  const [exportCsv] = useAsyncAction(
+    () =>
+      files.shareText({
+        fileName: 'Boond-year-table.csv',
+        mimeType: 'text/csv',
+        text: formatYearTableCsv(getProjection(inputs).yearRows, inputs.inflationOn),
+      }),
+    'Couldn’t export the table. Please try again.',
+  );
+
+  const description = (
+    <AppText variant="small" color="secondaryText" align="center" style={styles.description}>
+      {describePlanInputs(inputs)}
+    </AppText>
+  );
+
+  return (
+    <Screen
+      header={
+        <>
+          <StackHeader
+            title="Year table"
+            action={
+              <IconButton label="Export as CSV" icon="download-outline" onPress={exportCsv} />
+            }
+          />
+          {grid && description}
+          <TableHeader content={content} grid={grid} />
+        </>
+      }
+    >
+      <ScrollView bounces={false} contentContainerStyle={[contentStyle, styles.rows]}>
+        <View>
+          {!grid && description}
+          <TableBody content={content} grid={grid} />
+        </View>
+        <Caption align="center">{ESTIMATES_NOTE}</Caption>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { marginBottom: SPACING.sm },
+  rows: { paddingTop: 0 },
+});
