@@ -1,8 +1,9 @@
 import { AccessibilityInfo, TextInput } from 'react-native';
 
-/** A phone draws no focus ring in a field, and its multiline field grows with the text. */
-const PHONE_FIELD_STYLES = `
-  input:focus, textarea:focus { outline: none; }
+/** A phone draws no focus ring, selects no text on a drag and grows a multiline field. */
+const PHONE_STYLES = `
+  body { user-select: none; }
+  input:focus, textarea:focus, [aria-modal] :focus { outline: none; }
   textarea { field-sizing: content; }
 `;
 
@@ -14,6 +15,6 @@ export function installPolyfills(): void {
     sendAccessibilityEvent() {},
   });
   document.head.append(
-    Object.assign(document.createElement('style'), { textContent: PHONE_FIELD_STYLES }),
+    Object.assign(document.createElement('style'), { textContent: PHONE_STYLES }),
   );
 }

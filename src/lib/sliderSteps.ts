@@ -18,9 +18,9 @@ function createSteps({ min, max }: InputLimit, segments: { from: number; step: n
 export const SLIDER_STEPS = {
   monthlyAmount: createSteps(INPUT_LIMITS.monthlyAmount, [
     { from: 0, step: 500 },
-    { from: 25_000, step: 1_000 },
-    { from: 50_000, step: 5_000 },
-    { from: LAKH, step: 25_000 },
+    { from: 25_000, step: 2_500 },
+    { from: 50_000, step: 10_000 },
+    { from: LAKH, step: 50_000 },
     { from: 2 * LAKH, step: LAKH },
   ]),
   lumpSum: createSteps(INPUT_LIMITS.lumpSum, [

@@ -37,11 +37,14 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** For display figures and tab labels. Other text follows the system size without a cap. */
 export const CAPPED_FONT_SCALE = 1.2;
 
-const WIDE_GLYPH_EM = 0.63;
-const NARROW_GLYPH_EM = 0.27;
+function getGlyphWidthInEm(glyph: string): number {
+  if (',. ’ilt'.includes(glyph)) return 0.27;
+  return 'mwMW%—'.includes(glyph) ? 0.9 : 0.63;
+}
 
 /** An upper estimate of the width of a figure in tabular Figtree, per point of font size. */
 export function estimateWidthInEm(text: string): number {
-  const narrowGlyphCount = text.match(/[,. ’ilt]/g)?.length ?? 0;
-  return narrowGlyphCount * NARROW_GLYPH_EM + (text.length - narrowGlyphCount) * WIDE_GLYPH_EM;
+  let width = 0;
+  for (const glyph of text) width += getGlyphWidthInEm(glyph);
+  return width;
 }

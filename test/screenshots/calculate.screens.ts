@@ -1,7 +1,6 @@
 import {
   dragSlider,
   enterFieldValue,
-  getField,
   openTab,
   pressButton,
   selectOption,
@@ -32,7 +31,7 @@ captureState('calculate-milestone', { entitlement: 'active' }, async (page) => {
 captureState('calculate-clamped', {}, async (page) => {
   await selectOption(page, 'Lump Sum');
   await turnOnInflation(page);
-  await enterFieldValue(page, 'One-time amount', '20');
+  await enterFieldValue(page, 'Lump sum', '20');
 });
 captureState('calculate-goal', FULL_LENGTH, async (page) => {
   await selectOption(page, 'Goal');
@@ -53,7 +52,7 @@ captureState('sheet-tax', {}, (page) => pressButton(page, /^After tax/));
 captureState('sheet-save', {}, (page) => pressButton(page, 'Save'));
 captureState('sheet-save-failed', { database: 'writesFail' }, async (page) => {
   await pressButton(page, 'Save');
-  await getField(page, 'Plan name').fill('House Fund');
+  await enterFieldValue(page, 'Plan name', 'House Fund');
   await pressButton(page, 'Save plan');
 });
 captureState('year-table', {}, async (page) => {

@@ -28,7 +28,7 @@ export function ConsentDialog({ onAnswer }: { onAnswer(status: TrackingStatus): 
       >
         <Card style={styles.dialog}>
           <Column gap="xs" style={styles.introduction}>
-            <CompanionDrawing mood="thinking" size={88} />
+            <CompanionDrawing mood="idle" size={88} />
             <Heading variant="section" align="center">
               Allow personalised ads?
             </Heading>

@@ -24,11 +24,26 @@ function createKeyframe(stretch: number, rotationDegrees = 0, translateY = 0) {
 
 const AT_REST = createKeyframe(1);
 
+/** Springs past `stretch`, then holds it for as long as the mood lasts. */
+function createReaction(stretch: number): CSSAnimationProperties {
+  return {
+    animationName: {
+      from: AT_REST,
+      '55%': createKeyframe(stretch ** 2),
+      to: createKeyframe(stretch),
+    },
+    animationDuration: 320,
+    animationIterationCount: 1,
+    animationTimingFunction: 'ease-out',
+    animationFillMode: 'forwards',
+  };
+}
+
 export const BODY_ANIMATIONS: Record<CompanionMood, CSSAnimationProperties> = {
   idle: createLoop(2_800, { from: AT_REST, '50%': createKeyframe(1.035), to: AT_REST }),
   sleeping: createLoop(4_200, { from: AT_REST, '50%': createKeyframe(0.96), to: AT_REST }),
-  excited: createLoop(440, { from: AT_REST, '50%': createKeyframe(1.1, 0, -3), to: AT_REST }),
-  thinking: createLoop(760, { from: AT_REST, '50%': createKeyframe(0.88, -2), to: AT_REST }),
+  excited: createReaction(1.07),
+  thinking: createReaction(0.92),
   celebrating: createLoop(750, {
     from: AT_REST,
     '25%': createKeyframe(1.06, -7, -7),

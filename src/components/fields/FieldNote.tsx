@@ -8,7 +8,7 @@ import { Icon } from '../shared/Icon';
 export function FieldNote({ message, color }: { message: string; color: ColorName }) {
   useAnnouncement(message);
   return (
-    <Row gap="xxs">
+    <Row gap="xxs" style={{ width: '100%' }}>
       <Icon name="alert-circle-outline" size={16} color={color} />
       <Caption color={color}>{message}</Caption>
     </Row>

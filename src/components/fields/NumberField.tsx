@@ -1,63 +1,75 @@
+import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { formatRupees } from '../../lib/format/rupees';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { estimateWidthInEm, FONT_FAMILIES } from '../../theme/typography';
 import { AppText } from '../shared/AppText';
-import { Column, ReflowRow } from '../shared/Flex';
+import { SpreadRow } from '../shared/Flex';
 import { FieldNote } from './FieldNote';
 import { useInputTheme } from './useInputTheme';
 import { type NumberInputOptions, useNumberInput } from './useNumberInput';
 
 const FONT_SIZE = 17;
-const MIN_TEXT_WIDTH = 72;
+const MIN_TEXT_WIDTH = { regular: 95, compact: 60 };
 const MAX_TEXT_LENGTH = 24;
+const HIT_SLOP = { top: 3, bottom: 3 };
 
-export interface NumberFieldProps extends NumberInputOptions {
-  label: string;
+/** A label beside a `NumberInput`. The two are separate so that only the input renders in a drag. */
+export function NumberField({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <SpreadRow style={useStyles().field}>
+      <AppText aria-hidden color="secondaryText">
+        {label}
+      </AppText>
+      {children}
+    </SpreadRow>
+  );
 }
 
-/** A label beside a number that clamps to `limit`. */
-export function NumberField({ label, ...options }: NumberFieldProps) {
+/** A number that clamps to `limit`, with the note that says so. */
+export function NumberInput({ label, ...options }: NumberInputOptions & { label: string }) {
   const styles = useStyles();
   const inputTheme = useInputTheme();
-  const { fontScale, isStacked } = useLayout();
+  const { fontScale, isCompact, isStacked } = useLayout();
   const { inputProps, isEditing, note } = useNumberInput(options);
-  const textWidth = Math.max(MIN_TEXT_WIDTH, estimateWidthInEm(inputProps.value) * FONT_SIZE);
+  const { unit, max } = options.limit;
+  // Sized for the maximum, so that the row does not reflow during a drag.
+  const textWidth = Math.max(
+    MIN_TEXT_WIDTH[isCompact ? 'compact' : 'regular'],
+    unit === 'rupees' ? estimateWidthInEm(formatRupees(max)) * FONT_SIZE : 0,
+  );
 
   return (
-    <Column gap="xxs">
-      <ReflowRow gap="xxs">
-        <AppText aria-hidden color="secondaryText" style={styles.label}>
-          {label}
-        </AppText>
-        <TextInput
-          {...inputTheme}
-          {...inputProps}
-          accessibilityLabel={label}
-          keyboardType={options.limit.unit === 'percent' ? 'decimal-pad' : 'number-pad'}
-          // On iOS this adds a Done bar to the number pad, which has no return key.
-          returnKeyType="done"
-          maxLength={MAX_TEXT_LENGTH}
-          style={[
-            styles.input,
-            isEditing && styles.focusedInput,
-            !isStacked && { width: textWidth * fontScale + 2 * SPACING.md, maxWidth: '66%' },
-          ]}
-        />
-      </ReflowRow>
+    <>
+      <TextInput
+        {...inputTheme}
+        {...inputProps}
+        accessibilityLabel={label}
+        keyboardType={unit === 'percent' ? 'decimal-pad' : 'number-pad'}
+        // On iOS this adds a Done bar to the number pad, which has no return key.
+        returnKeyType="done"
+        maxLength={MAX_TEXT_LENGTH}
+        hitSlop={HIT_SLOP}
+        style={[
+          styles.input,
+          isEditing && styles.focusedInput,
+          { width: isStacked ? '100%' : textWidth * fontScale + 2 * SPACING.sm },
+        ]}
+      />
       {note && <FieldNote message={note} color="milestoneText" />}
-    </Column>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  label: { flexGrow: 1 },
+  field: { columnGap: SPACING.xxs },
   input: {
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE - HIT_SLOP.top - HIT_SLOP.bottom,
+    paddingHorizontal: 10,
     paddingVertical: 0,
-    borderRadius: RADII.control,
+    borderRadius: RADII.control - 2,
     borderWidth: 1.5,
     borderColor: colors.primaryContainer,
     backgroundColor: colors.primaryContainer,

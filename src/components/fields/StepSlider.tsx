@@ -51,6 +51,7 @@ export function StepSlider(props: StepSliderProps) {
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={stepValue}
+      style={styles.container}
     >
       <View aria-hidden>
         <Slider
@@ -80,5 +81,7 @@ export function StepSlider(props: StepSliderProps) {
 }
 
 const styles = StyleSheet.create({
+  // The touch target is taller than the thumb, so it can overlap the gaps around it.
+  container: { height: MIN_TOUCH_SIZE, marginTop: -6, marginBottom: -4 },
   slider: { height: MIN_TOUCH_SIZE },
 });

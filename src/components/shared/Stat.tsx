@@ -1,68 +1,65 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { spellOutUnits } from '../../lib/format/rupees';
 import type { ColorName } from '../../theme/colors';
-import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
+import { estimateWidthInEm } from '../../theme/typography';
 import { Caption } from './AppText';
 import { FittedFigure } from './FittedFigure';
+import { Row } from './Flex';
 
-/** The narrowest column, at the default text size, before a `StatRow` wraps. */
-const MIN_STAT_WIDTH = 72;
+/** At the default text size. A `StatRow` wraps before its columns or figures get smaller. */
+const MIN_COLUMN_WIDTH = 72;
+const MIN_FIGURE_SIZE = 13;
 
-export const SeriesLabel = memo(function SeriesLabel({
-  label,
-  color,
-}: {
+interface SeriesLabelProps {
   label: string;
   color: ColorName;
-}) {
+}
+
+/** A label with the dot of its chart series. */
+export const SeriesLabel = memo(function SeriesLabel({ label, color }: SeriesLabelProps) {
   return (
-    <View style={styles.labelRow}>
+    <View style={styles.seriesLabel}>
       <View style={[styles.dot, { backgroundColor: useTheme().colors[color] }]} />
       <Caption>{label}</Caption>
     </View>
   );
 });
 
-interface StatProps {
+interface Stat {
   label: string;
   value: string;
-  valueColor?: ColorName;
-  /** Ties the figure to a chart series. */
-  dotColor?: ColorName;
+  color?: ColorName;
 }
 
-/** A labelled figure. */
-export function Stat({ label, value, valueColor, dotColor }: StatProps) {
-  return (
-    <View accessible accessibilityLabel={spellOutUnits(`${label}: ${value}`)}>
-      {dotColor ? <SeriesLabel label={label} color={dotColor} /> : <Caption>{label}</Caption>}
-      <FittedFigure variant="cardTitle" color={valueColor}>
-        {value}
-      </FittedFigure>
-    </View>
-  );
-}
+/** Labelled figures in equal columns. */
+export function StatRow({ stats }: { stats: Stat[] }) {
+  const { fontScale } = useLayout();
+  const figureWidths = stats.map(({ value }) => estimateWidthInEm(value) * MIN_FIGURE_SIZE);
+  const flexBasis = Math.max(MIN_COLUMN_WIDTH, ...figureWidths) * fontScale;
 
-/** Equal columns that wrap when the text is large. */
-export function StatRow({ children }: { children: ReactNode[] }) {
-  const flexBasis = MIN_STAT_WIDTH * useLayout().fontScale;
   return (
-    <View style={styles.statRow}>
-      {children.map((stat, index) => (
-        <View key={index} style={[styles.column, { flexBasis }]}>
-          {stat}
+    <Row wrap gap="xs" style={styles.statRow}>
+      {stats.map(({ label, value, color }) => (
+        <View
+          key={label}
+          accessible
+          accessibilityLabel={spellOutUnits(`${label}: ${value}`)}
+          style={[styles.stat, { flexBasis }]}
+        >
+          <Caption>{label}</Caption>
+          <FittedFigure color={color}>{value}</FittedFigure>
         </View>
       ))}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  seriesLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: 4 },
-  statRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  column: { flexGrow: 1, flexShrink: 1 },
+  statRow: { alignItems: 'flex-end' },
+  stat: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/shared/AppText';
 import { Icon } from '../../components/shared/Icon';
-import { Stat, StatRow } from '../../components/shared/Stat';
+import { StatRow } from '../../components/shared/Stat';
 import { Touchable } from '../../components/shared/Touchable';
 import { useOpenInCalculator } from '../../hooks/useOpenInCalculator';
 import { formatRupeesShort } from '../../lib/format/rupees';
@@ -17,10 +17,12 @@ export function ScenarioCard({ inputs }: { inputs: PlanInputs }) {
 
   return (
     <View style={styles.card}>
-      <StatRow>
-        <Stat label="Invested" value={formatRupeesShort(investedAmount)} />
-        <Stat label="Gains" value={formatRupeesShort(gainAmount)} valueColor="gain" />
-      </StatRow>
+      <StatRow
+        stats={[
+          { label: 'Invested', value: formatRupeesShort(investedAmount) },
+          { label: 'Gains', value: formatRupeesShort(gainAmount), color: 'gain' },
+        ]}
+      />
       <Touchable
         accessibilityLabel="Open in Calculate"
         onPress={() => openInCalculator(inputs, null)}

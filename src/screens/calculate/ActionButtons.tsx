@@ -6,6 +6,7 @@ import { commitFocusedField } from '../../components/shared/focus';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { useLayout } from '../../hooks/useLayout';
 import { useCappedAction } from '../../hooks/usePaywall';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { SavePlanSheet } from './SavePlanSheet';
 
 export function ActionButtons() {
@@ -50,5 +51,5 @@ export function ActionButtons() {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },
 });

@@ -1,14 +1,16 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
-import { type ComponentRef, memo, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { type ComponentRef, useEffect, useRef } from 'react';
 import { Caption } from '../../components/shared/AppText';
+import { Column } from '../../components/shared/Flex';
 import { Screen, ScreenScrollView } from '../../components/shared/Screen';
 import { ESTIMATES_NOTE } from '../../lib/format/plan';
 import type { TabParamList } from '../../navigation/routes';
 import { ActionButtons } from './ActionButtons';
 import { CelebrationOverlay } from './CelebrationOverlay';
-import { Charts } from './charts/Charts';
+import { DonutCard } from './charts/DonutCard';
+import { GrowthCard } from './charts/GrowthCard';
+import { LiveChart } from './charts/LiveChart';
 import { InputsCard } from './InputsCard';
 import { ModePicker } from './ModePicker';
 import { OpenPlanBar } from './OpenPlanBar';
@@ -16,27 +18,12 @@ import { PlanningCards } from './planning/PlanningCards';
 import { CompactSummary } from './summary/CompactSummary';
 import { ResultSummary } from './summary/ResultSummary';
 import { TrackingRequest } from './TrackingRequest';
+import { useScrollPosition } from './useScrollPosition';
 
-/** How far the summary card scrolls out of view before its figure is cut off. */
-const HEADLINE_OFFSET = 24;
-
-/** Each card subscribes to what it shows, so none of them needs to follow the screen's renders. */
-const LowerCards = memo(function LowerCards() {
-  return (
-    <>
-      <InputsCard />
-      <ActionButtons />
-      <Charts />
-      <PlanningCards />
-      <Caption align="center">{ESTIMATES_NOTE}</Caption>
-    </>
-  );
-});
-
+/** Each card is memoized and subscribes to what it shows, so a drag does not render this. */
 export function CalculateScreen({ route }: BottomTabScreenProps<TabParamList, 'Calculate'>) {
   const scrollViewRef = useRef<ComponentRef<typeof ScreenScrollView>>(null);
-  const summaryTop = useRef(0);
-  const [isSummaryScrolledOut, setIsSummaryScrolledOut] = useState(false);
+  const position = useScrollPosition();
   const openedAt = route.params?.openedAt;
 
   useScrollToTop(scrollViewRef);
@@ -48,24 +35,22 @@ export function CalculateScreen({ route }: BottomTabScreenProps<TabParamList, 'C
     <Screen>
       <ScreenScrollView
         ref={scrollViewRef}
-        onScroll={({ nativeEvent }) =>
-          setIsSummaryScrolledOut(
-            nativeEvent.contentOffset.y > summaryTop.current + HEADLINE_OFFSET,
-          )
-        }
+        onScroll={position.onScroll}
+        onLayout={position.onViewportLayout}
       >
         <OpenPlanBar />
         <ModePicker />
-        <View
-          onLayout={({ nativeEvent }) => {
-            summaryTop.current = nativeEvent.layout.y;
-          }}
-        >
+        <Column onLayout={position.onSummaryLayout}>
           <ResultSummary />
-        </View>
-        <LowerCards />
+        </Column>
+        <InputsCard />
+        <ActionButtons />
+        <LiveChart Chart={DonutCard} getViewportBottom={position.getViewportBottom} />
+        <LiveChart Chart={GrowthCard} getViewportBottom={position.getViewportBottom} />
+        <PlanningCards />
+        <Caption align="center">{ESTIMATES_NOTE}</Caption>
       </ScreenScrollView>
-      {isSummaryScrolledOut && <CompactSummary />}
+      {position.isSummaryScrolledOut && <CompactSummary />}
       <CelebrationOverlay />
       <TrackingRequest />
     </Screen>

@@ -1,6 +1,6 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NumberField } from '../../components/fields/NumberField';
+import { NumberField, NumberInput } from '../../components/fields/NumberField';
 import { StepSlider } from '../../components/fields/StepSlider';
 import { AppText } from '../../components/shared/AppText';
 import { Card, Divider } from '../../components/shared/Card';
@@ -15,8 +15,8 @@ import { SPACING } from '../../theme/metrics';
 
 const INPUTS = {
   monthlyAmount: { name: 'amount', label: 'Monthly amount' },
-  lumpSum: { name: 'amount', label: 'One-time amount' },
-  target: { name: 'amount', label: 'Target amount' },
+  lumpSum: { name: 'amount', label: 'Lump sum' },
+  target: { name: 'amount', label: 'Target' },
   stepUpPct: { name: 'stepUpPct', label: 'Yearly step-up' },
   returnPct: { name: 'returnPct', label: 'Expected return (p.a.)' },
   years: { name: 'years', label: 'Years' },
@@ -27,48 +27,76 @@ type InputKind = keyof typeof INPUTS;
 
 const INFLATION_LABEL = 'Show in today’s ₹';
 
-function useCalculatorInput(kind: InputKind) {
-  const { name, label } = INPUTS[kind];
-  const value = useCalculator((state) => state.inputs[name]);
+function useEditHandlers(name: NumericInputName) {
   const { editInput, settleEdit } = useStores().calculator.getState();
-  const onChange = useCallback(
-    (nextValue: number) => editInput(name, nextValue),
-    [editInput, name],
-  );
+  const onChange = useCallback((value: number) => editInput(name, value), [editInput, name]);
 
-  function onCommit(nextValue: number) {
-    onChange(nextValue);
+  function onCommit(value: number) {
+    onChange(value);
     settleEdit();
   }
-  return { label, value, onChange, onCommit };
+  return { onChange, onCommit };
 }
 
-function FieldInput({ kind }: { kind: InputKind }) {
+function CalculatorNumberInput({ kind }: { kind: InputKind }) {
+  const { name, label } = INPUTS[kind];
+  const value = useCalculator((state) => state.inputs[name]);
+  return (
+    <NumberInput
+      label={label}
+      limit={INPUT_LIMITS[kind]}
+      value={value}
+      {...useEditHandlers(name)}
+    />
+  );
+}
+
+function CalculatorSlider({ kind }: { kind: SliderKind }) {
+  const { name, label } = INPUTS[kind];
+  // During a drag the native slider moves its own thumb.
+  const value = useCalculator(
+    (state) => (state.isDragging ? state.settledInputs : state.inputs)[name],
+  );
+  const startDrag = useCalculator((state) => state.startDrag);
+
+  return (
+    <StepSlider
+      label={label}
+      steps={SLIDER_STEPS[kind]}
+      value={value}
+      valueText={formatQuantity(value, INPUT_LIMITS[kind].unit)}
+      onDragStart={startDrag}
+      {...useEditHandlers(name)}
+    />
+  );
+}
+
+function Field({ kind }: { kind: InputKind }) {
+  return (
+    <NumberField label={INPUTS[kind].label}>
+      <CalculatorNumberInput kind={kind} />
+    </NumberField>
+  );
+}
+
+function FieldWithoutSlider({ kind }: { kind: InputKind }) {
   return (
     <View style={styles.fieldWithoutSlider}>
-      <NumberField {...useCalculatorInput(kind)} limit={INPUT_LIMITS[kind]} />
+      <Field kind={kind} />
     </View>
   );
 }
 
-function SliderInput({ kind }: { kind: SliderKind }) {
-  const input = useCalculatorInput(kind);
-  const startDrag = useCalculator((state) => state.startDrag);
-  const limit = INPUT_LIMITS[kind];
+function FieldWithSlider({ kind }: { kind: SliderKind }) {
   return (
-    <View>
-      <NumberField {...input} limit={limit} />
-      <StepSlider
-        {...input}
-        steps={SLIDER_STEPS[kind]}
-        valueText={formatQuantity(input.value, limit.unit)}
-        onDragStart={startDrag}
-      />
-    </View>
+    <>
+      <Field kind={kind} />
+      <CalculatorSlider kind={kind} />
+    </>
   );
 }
 
-export function InputsCard() {
+export const InputsCard = memo(function InputsCard() {
   const { calculator } = useStores();
   const mode = useCalculator((state) => state.inputs.mode);
   const inflationOn = useCalculator((state) => state.inputs.inflationOn);
@@ -81,11 +109,11 @@ export function InputsCard() {
 
   return (
     <Card style={styles.card}>
-      <SliderInput key={AMOUNT_KINDS[mode]} kind={AMOUNT_KINDS[mode]} />
-      {mode === 'stepup' && <SliderInput kind="stepUpPct" />}
-      <SliderInput kind="returnPct" />
-      <SliderInput kind="years" />
-      {mode === 'goal' && <FieldInput kind="existingSavings" />}
+      <FieldWithSlider key={AMOUNT_KINDS[mode]} kind={AMOUNT_KINDS[mode]} />
+      {mode === 'stepup' && <FieldWithSlider kind="stepUpPct" />}
+      <FieldWithSlider kind="returnPct" />
+      <FieldWithSlider kind="years" />
+      {mode === 'goal' && <FieldWithoutSlider kind="existingSavings" />}
       <Divider />
       <View style={styles.switch}>
         <SwitchRow
@@ -96,10 +124,10 @@ export function InputsCard() {
           <AppText color="secondaryText">{INFLATION_LABEL}</AppText>
         </SwitchRow>
       </View>
-      {inflationOn && <FieldInput kind="inflationPct" />}
+      {inflationOn && <FieldWithoutSlider kind="inflationPct" />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: SPACING.sm, paddingBottom: 0 },

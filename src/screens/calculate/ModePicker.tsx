@@ -14,7 +14,7 @@ const TRACK_PADDING = 3;
 
 export function ModePicker() {
   const styles = useStyles();
-  const { isStacked } = useLayout();
+  const { isCompact, isStacked } = useLayout();
   const selectedMode = useCalculator((state) => state.inputs.mode);
   const selectMode = useCalculator((state) => state.selectMode);
 
@@ -34,7 +34,12 @@ export function ModePicker() {
               playHaptic('selection');
               selectMode(mode);
             }}
-            style={[styles.segment, isStacked && styles.halfWidth, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !isCompact && styles.equalWidth,
+              isStacked && styles.halfWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="small"
@@ -69,6 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.xxs,
     borderRadius: RADII.control - 2,
   },
+  equalWidth: { flexBasis: 0 },
   halfWidth: { flexBasis: '50%' },
   selected: { backgroundColor: colors.primary },
 }));

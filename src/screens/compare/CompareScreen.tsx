@@ -35,7 +35,7 @@ export function CompareScreen({ route }: StackScreenProps<'Compare'>) {
       <ScreenScrollView>
         <SummaryCard>
           <ReflowRow gap="sm">
-            <Companion mood="idle" size={52} />
+            <Companion mood="excited" size={52} />
             <TextWithAmounts variant="small">{describeComparison(plans)}</TextWithAmounts>
           </ReflowRow>
         </SummaryCard>

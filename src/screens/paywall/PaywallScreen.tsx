@@ -51,7 +51,7 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
     >
       <ScreenScrollView contentContainerStyle={styles.content}>
         <Column gap="xxs" style={styles.introduction}>
-          <Companion mood={isPro ? 'celebrating' : 'idle'} size={isCompact ? 80 : 128} />
+          <Companion mood={isPro ? 'celebrating' : 'excited'} size={isCompact ? 64 : 104} />
           <Heading variant="screenTitle" align="center">
             {isPro ? 'You’re Pro!' : 'Boond Pro'}
           </Heading>
@@ -72,6 +72,6 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
 
 const styles = StyleSheet.create({
   closeButton: { alignSelf: 'flex-end', marginRight: -SPACING.xs },
-  content: { paddingTop: 0 },
+  content: { paddingTop: SPACING.xs, paddingBottom: 0 },
   introduction: { alignItems: 'center', marginVertical: SPACING.xs },
 });

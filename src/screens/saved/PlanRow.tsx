@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Row } from '../../components/shared/Flex';
@@ -50,6 +50,13 @@ export const PlanRow = memo(function PlanRow({ plan }: { plan: SavedPlan }) {
   const openInCalculator = useOpenInCalculator();
   const deletePlan = useDeleteWithUndo(useStores().plans);
 
+  // The touch that opens or closes the swipe actions must not also open the plan.
+  const isSwiped = useRef(false);
+
+  function openPlan() {
+    if (!isSwiped.current) openInCalculator(plan, plan.id);
+  }
+
   function renderDeleteButton() {
     return (
       // A screen reader deletes through the options sheet.
@@ -66,11 +73,20 @@ export const PlanRow = memo(function PlanRow({ plan }: { plan: SavedPlan }) {
   }
 
   return (
-    <Swipeable overshootRight={false} renderRightActions={renderDeleteButton}>
+    <Swipeable
+      onSwipeableOpenStartDrag={() => {
+        isSwiped.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwiped.current = false;
+      }}
+      overshootRight={false}
+      renderRightActions={renderDeleteButton}
+    >
       <Row style={styles.card}>
         <Touchable
           accessibilityLabel={describePlan(plan)}
-          onPress={() => openInCalculator(plan, plan.id)}
+          onPress={openPlan}
           style={styles.content}
         >
           <PlanSummary plan={plan} />

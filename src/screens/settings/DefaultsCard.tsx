@@ -1,4 +1,4 @@
-import { NumberField } from '../../components/fields/NumberField';
+import { NumberField, NumberInput } from '../../components/fields/NumberField';
 import { Caption, Heading } from '../../components/shared/AppText';
 import { Card } from '../../components/shared/Card';
 import { Column } from '../../components/shared/Flex';
@@ -20,7 +20,11 @@ function DefaultField({ name, label, limit }: (typeof DEFAULT_FIELDS)[number]) {
   function saveValue(value: number) {
     if (value !== savedValue) void savePreferences({ [name]: value });
   }
-  return <NumberField label={label} limit={limit} value={savedValue} onCommit={saveValue} />;
+  return (
+    <NumberField label={label}>
+      <NumberInput label={label} limit={limit} value={savedValue} onCommit={saveValue} />
+    </NumberField>
+  );
 }
 
 export function DefaultsCard() {

@@ -3,7 +3,7 @@ import { Button } from '../../components/shared/Button';
 import { SummaryCard } from '../../components/shared/Card';
 import { FittedFigure } from '../../components/shared/FittedFigure';
 import { Column } from '../../components/shared/Flex';
-import { Stat, StatRow } from '../../components/shared/Stat';
+import { StatRow } from '../../components/shared/Stat';
 import { XirrLine } from '../../components/shared/XirrLine';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { calculateSipXirr } from '../../lib/calculations/sipTotals';
@@ -49,19 +49,21 @@ export function ValueCard({ sip, summary }: SipCardProps) {
           </Caption>
         )}
       </Column>
-      <StatRow>
-        <Stat label="Invested" value={formatRupees(investedAmount)} />
-        <Stat
-          label="Gain"
-          value={hasGain ? formatRupeesChange(valuation.gainAmount) : NO_VALUE}
-          valueColor={gainColor}
-        />
-        <Stat
-          label="Gain %"
-          value={hasGain ? formatPercentChange(gainPct) : NO_VALUE}
-          valueColor={gainColor}
-        />
-      </StatRow>
+      <StatRow
+        stats={[
+          { label: 'Invested', value: formatRupees(investedAmount) },
+          {
+            label: 'Gain',
+            value: hasGain ? formatRupeesChange(valuation.gainAmount) : NO_VALUE,
+            color: gainColor,
+          },
+          {
+            label: 'Gain %',
+            value: hasGain ? formatPercentChange(gainPct) : NO_VALUE,
+            color: gainColor,
+          },
+        ]}
+      />
       {valuation && <XirrLine xirr={calculateSipXirr([sip])} />}
       {investedAmount > 0 && (
         <Button

@@ -5,7 +5,7 @@ import { Button } from '../../components/shared/Button';
 import { SummaryCard } from '../../components/shared/Card';
 import { StackHeader } from '../../components/shared/Headers';
 import { Screen, ScreenScrollView } from '../../components/shared/Screen';
-import { Stat, StatRow } from '../../components/shared/Stat';
+import { StatRow } from '../../components/shared/Stat';
 import { showSuccessToast } from '../../components/shared/toast';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
@@ -26,17 +26,19 @@ function SipPreview({ details }: { details: SipDetails | null }) {
   const summary = details && summarizeTrackedSip(details, currentDate);
   return (
     <SummaryCard style={{ paddingVertical: SPACING.sm, marginBottom: SPACING.xxs }}>
-      <StatRow>
-        <Stat
-          label="Invested so far"
-          value={summary ? formatRupees(summary.investedAmount) : NO_VALUE}
-        />
-        <Stat
-          label="Could grow to"
-          value={summary ? formatRupeesShort(summary.projectedValue) : NO_VALUE}
-          valueColor="gain"
-        />
-      </StatRow>
+      <StatRow
+        stats={[
+          {
+            label: 'Invested so far',
+            value: summary ? formatRupees(summary.investedAmount) : NO_VALUE,
+          },
+          {
+            label: 'Could grow to',
+            value: summary ? formatRupeesShort(summary.projectedValue) : NO_VALUE,
+            color: 'gain',
+          },
+        ]}
+      />
     </SummaryCard>
   );
 }

@@ -6,7 +6,7 @@ import { Badge } from '../../components/shared/Badge';
 import { Card } from '../../components/shared/Card';
 import { Column, Row, SpreadRow } from '../../components/shared/Flex';
 import { ProgressBar } from '../../components/shared/ProgressBar';
-import { Stat, StatRow } from '../../components/shared/Stat';
+import { StatRow } from '../../components/shared/Stat';
 import { Touchable } from '../../components/shared/Touchable';
 import { summarizeTrackedSip } from '../../lib/calculations/trackedSip';
 import { formatPercentChange, NO_VALUE } from '../../lib/format/quantities';
@@ -51,11 +51,13 @@ export const SipRow = memo(function SipRow({ sip }: { sip: TrackedSip }) {
           </SpreadRow>
           <Caption>{subtitle}</Caption>
         </Column>
-        <StatRow>
-          <Stat label="Invested" value={invested} />
-          <Stat label="Current" value={current ?? NO_VALUE} />
-          <Stat label="Projected" value={projected} />
-        </StatRow>
+        <StatRow
+          stats={[
+            { label: 'Invested', value: invested },
+            { label: 'Current', value: current ?? NO_VALUE },
+            { label: 'Projected', value: projected },
+          ]}
+        />
         {summary.nextInstalmentDate && (
           <ProgressBar fraction={paidInstalmentCount / plannedInstalmentCount} />
         )}

@@ -4,7 +4,7 @@ import { Badge } from '../../components/shared/Badge';
 import { Divider, SummaryCard } from '../../components/shared/Card';
 import { FittedFigure } from '../../components/shared/FittedFigure';
 import { Column, SpreadRow } from '../../components/shared/Flex';
-import { Stat, StatRow } from '../../components/shared/Stat';
+import { StatRow } from '../../components/shared/Stat';
 import { XirrLine } from '../../components/shared/XirrLine';
 import { calculateSipTotals, type SipTotals } from '../../lib/calculations/sipTotals';
 import { formatPercentChange, NO_VALUE } from '../../lib/format/quantities';
@@ -44,11 +44,13 @@ export function TotalsCard({ sips }: { sips: TrackedSip[] }) {
         </FittedFigure>
         <Caption>{describeCoverage(totals, sips.length)}</Caption>
       </Column>
-      <StatRow>
-        <Stat label="Monthly" value={formatRupees(totals.monthlyAmount)} />
-        <Stat label="Invested" value={formatRupees(totals.investedAmount)} />
-        <Stat label="Projected" value={formatRupeesShort(totals.projectedValue)} />
-      </StatRow>
+      <StatRow
+        stats={[
+          { label: 'Monthly', value: formatRupees(totals.monthlyAmount) },
+          { label: 'Invested', value: formatRupees(totals.investedAmount) },
+          { label: 'Projected', value: formatRupeesShort(totals.projectedValue) },
+        ]}
+      />
       {hasValue && (
         <>
           <Divider />

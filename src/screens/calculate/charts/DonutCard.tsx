@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { DonutChart } from 'react-native-chart-kit/v2';
 import { AppText } from '../../../components/shared/AppText';
 import { Card } from '../../../components/shared/Card';
+import { FittedFigure } from '../../../components/shared/FittedFigure';
 import { Column, ReflowRow } from '../../../components/shared/Flex';
-import { Stat } from '../../../components/shared/Stat';
+import { SeriesLabel } from '../../../components/shared/Stat';
 import { formatMultiple } from '../../../lib/format/quantities';
 import { formatRupees } from '../../../lib/format/rupees';
 import { getProjection } from '../../../state/calculatorStore';
@@ -49,17 +50,14 @@ export function DonutCard({ inputs }: { inputs: PlanInputs }) {
           </View>
         </View>
         <Column fill gap="sm">
-          <Stat
-            label={`Invested · ${investedPct}%`}
-            value={formatRupees(investedAmount)}
-            dotColor="primary"
-          />
-          <Stat
-            label={`Gains · ${gainPct}%`}
-            value={formatRupees(gainAmount)}
-            dotColor="gainSeries"
-            valueColor="gain"
-          />
+          <View accessible>
+            <SeriesLabel label={`Invested · ${investedPct}%`} color="primary" />
+            <FittedFigure>{formatRupees(investedAmount)}</FittedFigure>
+          </View>
+          <View accessible>
+            <SeriesLabel label={`Gains · ${gainPct}%`} color="gainSeries" />
+            <FittedFigure color="gain">{formatRupees(gainAmount)}</FittedFigure>
+          </View>
         </Column>
       </ReflowRow>
     </Card>

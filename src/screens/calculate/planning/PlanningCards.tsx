@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Heading } from '../../../components/shared/AppText';
 import { useCalculator } from '../../../state/AppContext';
 import { SPACING } from '../../../theme/metrics';
@@ -8,7 +9,7 @@ import { WhatIfCard } from './WhatIfCard';
 const HEADING_STYLE = { marginTop: SPACING.xs };
 
 /** These sit a screen below the sliders, so they update when an edit settles, not during it. */
-export function PlanningCards() {
+export const PlanningCards = memo(function PlanningCards() {
   const inputs = useCalculator((state) => state.settledInputs);
   return (
     <>
@@ -23,4 +24,4 @@ export function PlanningCards() {
       <TaxCard inputs={inputs} />
     </>
   );
-}
+});

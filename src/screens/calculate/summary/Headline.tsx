@@ -2,19 +2,20 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { AppText } from '../../../components/shared/AppText';
-import { FittedFigure } from '../../../components/shared/FittedFigure';
+
 import { Icon } from '../../../components/shared/Icon';
 import { Touchable } from '../../../components/shared/Touchable';
 import { useOpenSheet } from '../../../components/sheets/SheetHost';
 import { useLayout } from '../../../hooks/useLayout';
-import { describeResult, type ResultText } from '../../../lib/format/result';
+import { describeResult } from '../../../lib/format/result';
 import { useCalculator } from '../../../state/AppContext';
 import { getProjection } from '../../../state/calculatorStore';
-import type { ColorName } from '../../../theme/colors';
+
 import { SPACING } from '../../../theme/metrics';
 import { CAPPED_FONT_SCALE, TEXT_VARIANTS } from '../../../theme/typography';
 import { MethodSheet } from '../MethodSheet';
 import { useMilestoneEffects } from '../useMilestoneEffects';
+import { LiveFigure, useResultText } from './LiveFigure';
 
 const PULSE_ANIMATION: CSSAnimationProperties = {
   animationName: {
@@ -30,20 +31,12 @@ interface HeadlineProps {
   variant: 'display' | 'largeAmount';
 }
 
-function useResultText(line: keyof ResultText): string {
-  return useCalculator(({ inputs }) => describeResult(inputs, getProjection(inputs))[line]);
-}
-
 function HeadlineLabel() {
   return (
     <AppText variant="overline" color="secondaryText" maxFontSizeMultiplier={CAPPED_FONT_SCALE}>
-      {useResultText('label')}
+      {useResultText((inputs, projection) => describeResult(inputs, projection).label)}
     </AppText>
   );
-}
-
-function HeadlineFigure(props: HeadlineProps & { color: ColorName }) {
-  return <FittedFigure {...props}>{useResultText('headline')}</FittedFigure>;
 }
 
 export const Headline = memo(function Headline({ variant }: HeadlineProps) {
@@ -52,7 +45,8 @@ export const Headline = memo(function Headline({ variant }: HeadlineProps) {
     <View accessible testID={`headline-${variant}`}>
       <HeadlineLabel />
       <Animated.View style={[styles.figure, isCelebrating && PULSE_ANIMATION]}>
-        <HeadlineFigure
+        <LiveFigure
+          getText={(inputs, projection) => describeResult(inputs, projection).headline}
           variant={variant}
           color={highlightedMilestone ? 'milestoneText' : 'amountText'}
         />
@@ -64,7 +58,7 @@ export const Headline = memo(function Headline({ variant }: HeadlineProps) {
 function DetailText() {
   return (
     <AppText isFigure variant="small" color="secondaryText">
-      {useResultText('detail')}
+      {useResultText((inputs, projection) => describeResult(inputs, projection).detail)}
     </AppText>
   );
 }

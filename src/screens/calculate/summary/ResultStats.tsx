@@ -1,46 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../../components/shared/AppText';
 import { Divider } from '../../../components/shared/Card';
-import { Stat, StatRow } from '../../../components/shared/Stat';
+import { ReflowRow } from '../../../components/shared/Flex';
+import { SeriesLabel } from '../../../components/shared/Stat';
+import { useLayout } from '../../../hooks/useLayout';
 import { calculateGoalInflation } from '../../../lib/calculations/inflation';
 import { formatRupees, formatRupeesShort } from '../../../lib/format/rupees';
 import { useCalculator } from '../../../state/AppContext';
-import { getProjection } from '../../../state/calculatorStore';
 import type { PlanInputs } from '../../../types/models';
+import { LiveFigure } from './LiveFigure';
 
-function GoalInflationStats({ inputs }: { inputs: PlanInputs }) {
-  const { realTarget, inflatedTarget, inflatedMonthlyAmount } = calculateGoalInflation(inputs);
+function describeInflatedGoal(goal: PlanInputs): string {
+  const { inflatedTarget, inflatedMonthlyAmount } = calculateGoalInflation(goal);
+  return `${formatRupeesShort(inflatedTarget)}, or ${formatRupees(inflatedMonthlyAmount)} a month`;
+}
+
+function InflationStats() {
+  const isGoal = useCalculator((state) => state.inputs.mode === 'goal');
+  if (!isGoal) {
+    return (
+      <View accessible testID="real-value">
+        <Caption>Worth in today’s ₹</Caption>
+        <LiveFigure getText={(_, { realValue }) => formatRupees(realValue)} />
+      </View>
+    );
+  }
   return (
     <>
-      <Stat label="Your target in today’s ₹" value={formatRupeesShort(realTarget)} />
-      <Stat
-        label="Keeping its value takes"
-        value={`${formatRupeesShort(inflatedTarget)}, or ${formatRupees(inflatedMonthlyAmount)} a month`}
-      />
+      <View accessible>
+        <Caption>Your target in today’s ₹</Caption>
+        <LiveFigure
+          getText={(goal) => formatRupeesShort(calculateGoalInflation(goal).realTarget)}
+        />
+      </View>
+      <View accessible>
+        <Caption>Keeping its value takes</Caption>
+        <LiveFigure getText={describeInflatedGoal} />
+      </View>
     </>
   );
 }
 
 export function ResultStats() {
-  const inputs = useCalculator((state) => state.inputs);
-  const { investedAmount, gainAmount, realValue } = getProjection(inputs);
+  const columnStyle = !useLayout().isStacked && styles.column;
+  const inflationOn = useCalculator((state) => state.inputs.inflationOn);
 
   return (
     <>
-      <StatRow>
-        <Stat label="Invested" value={formatRupees(investedAmount)} dotColor="primary" />
-        <Stat
-          label="Gains"
-          value={formatRupees(gainAmount)}
-          dotColor="gainSeries"
-          valueColor="gain"
-        />
-      </StatRow>
-      {inputs.inflationOn && <Divider />}
-      {inputs.inflationOn &&
-        (inputs.mode === 'goal' ? (
-          <GoalInflationStats inputs={inputs} />
-        ) : (
-          <Stat label="Worth in today’s ₹" value={formatRupees(realValue)} />
-        ))}
+      <ReflowRow gap="xs">
+        <View accessible testID="invested" style={columnStyle}>
+          <SeriesLabel label="Invested" color="primary" />
+          <LiveFigure getText={(_, { investedAmount }) => formatRupees(investedAmount)} />
+        </View>
+        <View accessible style={columnStyle}>
+          <SeriesLabel label="Gains" color="gainSeries" />
+          <LiveFigure color="gain" getText={(_, { gainAmount }) => formatRupees(gainAmount)} />
+        </View>
+      </ReflowRow>
+      {inflationOn && <Divider />}
+      {inflationOn && <InflationStats />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+});
