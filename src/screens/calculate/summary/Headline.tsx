@@ -57,7 +57,7 @@ export const Headline = memo(function Headline({ variant }: HeadlineProps) {
 
 function DetailText() {
   return (
-    <AppText isFigure variant="small" color="secondaryText">
+    <AppText isFigure testID="headline-detail" variant="small" color="secondaryText">
       {useResultText((inputs, projection) => describeResult(inputs, projection).detail)}
     </AppText>
   );
