@@ -7,6 +7,8 @@ import type { AssistantContext } from './types';
 export interface BasePlan {
   inputs: PlanInputs;
   label: string;
+  /** Opens the answer when the plan could be mistaken for another. */
+  heading?: string;
 }
 
 const MAX_FRAGMENT_TOKEN_COUNT = 4;
@@ -22,20 +24,28 @@ export function createItemBasePlan(
   item: SavedPlan | TrackedSip,
   currentInputs: PlanInputs,
 ): BasePlan {
-  if ('mode' in item) return { inputs: pickPlanInputs(item), label: 'the saved plan' };
+  if ('mode' in item) {
+    return {
+      inputs: pickPlanInputs(item),
+      label: 'the saved plan',
+      heading: `For “${item.name}”:`,
+    };
+  }
 
+  // `PlanInputs` has no start date, stop date or current value, so the scenario is a new SIP.
   const { monthlyAmount: amount, returnPct, horizonYears: years, stepUpPct } = item;
   const mode = stepUpPct > 0 ? 'stepup' : 'sip';
   return {
     inputs: { ...currentInputs, mode, amount, returnPct, years, stepUpPct },
-    label: 'this SIP from its start',
+    label: 'before the change',
+    heading: `For a new SIP like “${item.name}”, starting today:`,
   };
 }
 
 /** The previous scenario for a follow-up question, otherwise the calculator's inputs. */
 export function selectBasePlan(
   tokens: Token[],
-  { chatMessages, currentInputs }: AssistantContext,
+  { chatMessages, currentInputs, trackedSips }: AssistantContext,
 ): BasePlan {
   const previousInputs = chatMessages
     .slice(-FOLLOW_UP_MESSAGE_COUNT)
@@ -45,5 +55,7 @@ export function selectBasePlan(
   if (previousInputs && isFollowUp && !hasTag(tokens, 'currentPlan')) {
     return { inputs: previousInputs, label: 'the previous answer' };
   }
-  return { inputs: currentInputs, label: 'your current plan' };
+  const mayMeanTrackedSips = trackedSips.length > 0 && hasTag(tokens, 'trackedSips');
+  const heading = mayMeanTrackedSips ? 'For the plan in Calculate:' : undefined;
+  return { inputs: currentInputs, label: 'your current plan', heading };
 }

@@ -3,7 +3,7 @@ import { joinSentences } from './answers/compose';
 import { describeSipTotals, describeTrackedSip } from './answers/sipAnswers';
 import type { AssistantContext, ComputedAnswer } from './types';
 
-export const MAX_PROMPT_LENGTH = 4_000;
+const MAX_PROMPT_LENGTH = 4_000;
 export const MAX_QUESTION_LENGTH = 500;
 export const COMPUTED_ANSWER_PREFIX = 'Computed answer: ';
 

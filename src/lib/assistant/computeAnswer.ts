@@ -3,7 +3,8 @@ import { CLARIFYING_QUESTIONS, DECLINED_TEXT } from './answers/fixedAnswers';
 import { answerGeneralQuestion } from './answers/generalAnswer';
 import { answerScenario } from './answers/scenarioAnswer';
 import { describeTrackedSip } from './answers/sipAnswers';
-import { createItemBasePlan, isFragment, selectBasePlan } from './basePlan';
+import { createItemBasePlan, selectBasePlan } from './basePlan';
+import { expandReply } from './expandReply';
 import { findNamedItem } from './findNamedItem';
 import { findFundHouses } from './fundNames';
 import { readScenario } from './parser/scenario';
@@ -38,32 +39,21 @@ function answerQuestion(fullQuestion: string, context: AssistantContext): Comput
     const isAboutItem = item && !(hasTag(tokens, 'opinion') && tokens.some(isUnknownWord));
     const generalAnswer = isAboutItem ? null : answerGeneralQuestion(tokens, context);
     if (generalAnswer) return generalAnswer;
-    if (item && 'fundName' in item) {
+    if (item && 'fundName' in item && !hasTag(tokens, 'tax', 'inflation')) {
       return createAnswer('computed', describeTrackedSip(item, currentDate));
     }
   }
 
   const unchangedScenario = { inputs: base.inputs, statedValues: {}, clampedValues: [] };
   const scenario = result.status === 'parsed' ? result : unchangedScenario;
-  const answer = answerScenario(scenario, tokens, base, currentDate);
-  if (!item || answer.kind !== 'computed') return answer;
-  return { ...answer, text: `For “${item.name}”: ${answer.text}` };
-}
-
-/** Joins a short reply ("one time") to the question that drew a clarifying question. */
-function answerClarifiedQuestion(reply: string, context: AssistantContext): ComputedAnswer | null {
-  const [question, clarification] = context.chatMessages.slice(-2);
-  if (!question || !clarification) return null;
-  if (!Object.values(CLARIFYING_QUESTIONS).includes(clarification.text)) return null;
-  if (!isFragment(tokenizeText(reply))) return null;
-
-  const chatMessages = context.chatMessages.slice(0, -2);
-  // "make it" lets a value in `reply` replace the one in `question`.
-  const answer = answerQuestion(`${question.text}, make it ${reply}`, { ...context, chatMessages });
-  return answer.kind === 'computed' ? answer : null;
+  return answerScenario(scenario, tokens, base, currentDate);
 }
 
 /** The calculator's answer to `question`. No model is involved. */
 export function computeAnswer(question: string, context: AssistantContext): ComputedAnswer {
-  return answerClarifiedQuestion(question, context) ?? answerQuestion(question, context);
+  const { text, chatMessages } = expandReply(question, context.chatMessages);
+  const answer = answerQuestion(text, { ...context, chatMessages });
+  return answer.kind === 'computed' || text === question
+    ? answer
+    : answerQuestion(question, context);
 }

@@ -5,12 +5,12 @@ const FUND_HOUSES = splitKeywords(`360 one, abakkus, absl, angel one, axis, baja
   bank of india, baroda, birla, blackrock, bnp, canara, capitalmind, dsp, edelweiss, fidelity,
   franklin, groww, hdfc, helios, hsbc, icici, idbi, idfc, iifl, invesco, iti, jio, jioblackrock, jm,
   kotak, lic, mahindra, mirae, motilal, navi, nippon, nj, old bridge, parag parikh, pgim, ppfas, quant,
-  quantum, reliance, robeco, samco, sbi, shriram, sundaram, tata, taurus, templeton, trust mf,
-  trust mutual, unifi, union mf, union mutual, uti, vanguard, white oak, whiteoak, zerodha`);
+  quantum mf, quantum mutual, reliance, robeco, samco, sbi, shriram, sundaram, tata, taurus, templeton,
+  trust mf, trust mutual, unifi, union mf, union mutual, uti, vanguard, white oak, whiteoak, zerodha`);
 
 /** Two or more capitalized words before "Fund", as in "Sunrise Bluechip Fund". */
 const SCHEME_NAME_PATTERN =
-  /\b(?!(?:Your|The|An?|For|In|With) )[A-Z][\w&-]* (?:[A-Z\d&][\w&-]* )+(?:Fund|ETF|Scheme)\b/g;
+  /\b(?!(?:Your|The|An?|For|In|With|Equity|Debt) )[A-Z][\w&-]* (?:[A-Z\d&][\w&-]* )+(?:Fund|ETF|Scheme)\b/g;
 
 export function findFundHouses(text: string): string[] {
   const sentence = ` ${text.toLowerCase().replace(/[^a-z\d]+/g, ' ')} `;

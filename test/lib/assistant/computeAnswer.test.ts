@@ -29,8 +29,18 @@ describe('a what-if', () => {
     expect(askQuestion(question).text).toContain(expected);
   });
 
+  it('does not compare a lump sum with a monthly plan', () => {
+    expect(askQuestion('5 lakh one time').text).not.toContain('your current plan');
+  });
+
   it('gives the monthly amount of a goal', () => {
     expect(askQuestion('need 1 cr in 20 years').text).toContain('you would need ₹10,100 a month');
+  });
+
+  it('keeps the duration of a goal whose clause mentions a loan', () => {
+    const answer = askQuestion('I want 30 lakh in 9 years to repay a loan. Monthly SIP at 13%?');
+
+    expect(answer.scenarioInputs).toMatchObject({ mode: 'goal', amount: 30_00_000, years: 9 });
   });
 
   it('counts the years to a calendar year', () => {
@@ -43,6 +53,9 @@ describe('a what-if', () => {
     ['100 rupees daily for 10 years', 'monthly or one-time amount'],
     ['1 lakh lumpsum plus 5k monthly', 'one at a time'],
     ['10k a month till I am 60', 'How many years'],
+    ['I get 9,000 rent monthly. If it goes to SIP for 19 years?', 'How much would you invest'],
+    ['To repay my 30 lakh loan I want it ready in 9 years. Monthly SIP at 13%?', 'like to reach'],
+    ['show me this with step up', 'By how much'],
     ['what if I step up', 'By how much'],
     ['what if 8k for 15 or 20 years', 'Which numbers'],
   ])('asks for clarification of %p', (question, expected) => {
@@ -62,6 +75,7 @@ describe('a question about the current plan', () => {
     ['what if I wait 10 years', 'leaves no time to invest'],
     ['what is it in today’s money', 'worth ₹6.5 L in today’s money'],
     ['what will 1 crore be worth after 20 years of inflation', 'worth ₹31.2 L'],
+    ['what is 50000 worth after 20 years of inflation', 'worth ₹15,590'],
     ['how much tax will I pay', '₹57,086, leaving ₹11.0 L'],
     ['Explain my plan', 'You would put in ₹6.0 L, and gains could add ₹5.6 L.'],
   ])('answers %p', (question, expected) => {
@@ -76,6 +90,22 @@ describe('a question about the current plan', () => {
     });
 
     expect(answer.text).toContain('Keeping its value takes ₹50.3 L, or ₹15,700 a month.');
+  });
+});
+
+describe('a goal with existing savings', () => {
+  const goal = { mode: 'goal', amount: 1_00_00_000, years: 20, existingSavings: 5_00_000 };
+
+  it('says that a monthly what-if omits the savings', () => {
+    expect(askQuestion('4000 a month', goal).text).toContain('I left out the ₹5,00,000');
+  });
+
+  it('measures a monthly what-if against the target', () => {
+    expect(askQuestion('5000 a month', goal).text).toContain('₹1 Cr in 25 years and 6 months');
+  });
+
+  it('asks for a target when the question is about doubling time', () => {
+    expect(askQuestion('when will my money double', goal).kind).toBe('clarification');
   });
 });
 
@@ -100,12 +130,18 @@ describe('any other question', () => {
     expect(askQuestion(question).kind).toBe('declined');
   });
 
-  it.each(['hello', 'is this 12% guaranteed?', 'what is a SIP folio', ''])(
-    'lists what can be worked out for %p',
-    (question) => {
-      expect(askQuestion(question).kind).toBe('unsupported');
-    },
-  );
+  it.each([
+    'hello',
+    'is this 12% guaranteed?',
+    'what is a SIP folio',
+    'tax on FD',
+    'is gold good against inflation',
+    'how is the market doing',
+    '5000 हर साल',
+    '',
+  ])('lists what can be worked out for %p', (question) => {
+    expect(askQuestion(question).kind).toBe('unsupported');
+  });
 
   it('never shows an invalid number for shuffled words', () => {
     const wordArbitrary = fc.constantFrom(

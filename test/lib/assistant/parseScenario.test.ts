@@ -62,6 +62,11 @@ describe('parseScenario in other modes', () => {
     ['what if I invest 50k', LUMP_SUM, { amount: 50_000 }],
     ['what if I invest 8k a month', LUMP_SUM, { mode: 'sip', amount: 8_000 }],
     ['make it 8k a month', STEP_UP, { amount: 8_000 }],
+    ['increase step up by 5%', STEP_UP, { stepUpPct: 12 }],
+    ['reduce the step-up by 3%', STEP_UP, { stepUpPct: 4 }],
+    ['increase by 5% every year', STEP_UP, { stepUpPct: 5 }],
+    ['normal sip instead', STEP_UP, { mode: 'sip' }],
+    ['with 8% step up', GOAL, { stepUpPct: 8 }],
     ['without the step-up?', STEP_UP, { mode: 'sip' }],
   ])('changes only what %p states', (question, currentInputs, changes) => {
     expect(parseScenario(question, currentInputs)).toEqual({ ...currentInputs, ...changes });

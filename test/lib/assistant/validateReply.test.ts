@@ -13,6 +13,11 @@ describe('isReplyValid', () => {
     'Rs. 5000 could become about 11.6 lakh by 2037.',
     '5k for 120 months at 12% could reach ₹11.6 L.',
     'Your SBI SIP has 10 years to grow.',
+    'Your ₹5,000 works 365 days a year.',
+    'That is 120 monthly payments.',
+    'The Nifty 500 and Section 112A are other topics.',
+    'Equity Mutual Fund returns vary, as does the quantum of gains.',
+    'Many investors stay for 5 years or more.',
     'A SIP buys units of a Mutual Fund.',
   ])('accepts %p', (reply) => {
     expect(isReplyValid(reply, PROMPT)).toBe(true);
@@ -39,9 +44,22 @@ describe('isReplyValid', () => {
     '1200000',
     'twelve lakhs',
     '2 million',
+    '2.5 mn',
+    '2050 a month',
+    '500 more',
+    '50 लाख',
+    '₹१२ लाख',
+    '$5,000',
   ])('rejects the unsupplied figure %p', (figure) => {
     expect(isReplyValid(`It could grow to ${figure}.`, PROMPT)).toBe(false);
   });
+
+  it.each(['At 15% it could grow to ₹11.6 L.', 'In 25 years it could grow to ₹11.6 L.'])(
+    'rejects the altered input in %p',
+    (reply) => {
+      expect(isReplyValid(reply, PROMPT)).toBe(false);
+    },
+  );
 
   it.each([
     'Try HDFC for this.',

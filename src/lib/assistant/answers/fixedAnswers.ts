@@ -14,7 +14,7 @@ export const CLARIFYING_QUESTIONS: Record<Ambiguity, string> = {
   otherSchedule:
     'I work with a monthly or one-time amount, and a yearly step-up in percent. What would that be in those terms?',
   mixedModes:
-    'I can work out a lump sum or a monthly SIP, one at a time. Which amount shall I start with?',
+    'I can work out a lump sum or a monthly SIP, one at a time. Try “5k a month” or “2 lakh one time”.',
   missingAmount: 'How much would you invest? Try “5k a month” or “2 lakh one time”.',
   missingStepUp: 'By how much would you step up each year? Try “10%”.',
   missingTarget: 'What amount would you like to reach? Try “target 1 crore”.',

@@ -1,7 +1,7 @@
 import type { SavedPlan } from '../../../types/models';
 import { formatCount } from '../../format/quantities';
 import { formatRupeesShort } from '../../format/rupees';
-import { hasTag, isUnknownWord, type Token } from '../parser/tokenize';
+import { countNumbers, hasTag, isUnknownWord, type Token } from '../parser/tokenize';
 import type { AssistantContext, ComputedAnswer } from '../types';
 import { createAnswer, joinSentences } from './compose';
 import { DEFINITIONS, UNSUPPORTED_TEXT } from './fixedAnswers';
@@ -33,9 +33,12 @@ function findDefinition(tokens: Token[]): string {
 }
 
 function asksAboutPlan(tokens: Token[]): boolean {
-  if (hasTag(tokens, 'otherTopic') || tokens.some(({ value }) => value !== null)) return false;
+  if (hasTag(tokens, 'otherTopic') || countNumbers(tokens) > 0) return false;
   if (hasTag(tokens, 'delay')) return hasTag(tokens, 'whatIf', 'result', 'target');
-  return hasTag(tokens, 'currentPlan', 'inflation', 'tax');
+  if (hasTag(tokens, 'currentPlan')) return true;
+  // An unknown word suggests another subject: "tax on FD".
+  const isOtherSubject = tokens.some(isUnknownWord) && !hasTag(tokens, 'followUp', 'result');
+  return hasTag(tokens, 'inflation', 'tax') && !isOtherSubject;
 }
 
 /** Answers a question that holds no what-if. Null when it asks about the base plan as it is. */

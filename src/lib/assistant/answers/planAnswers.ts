@@ -5,6 +5,7 @@ import { calculateProjection, getHeadlineAmount } from '../../calculations/proje
 import { estimateTax, TAX_RULES } from '../../calculations/tax';
 import { formatPercent, formatYears } from '../../format/quantities';
 import { formatRupees, formatRupeesShort } from '../../format/rupees';
+import { AMOUNT_KINDS } from '../../limits';
 
 /** "₹5,000 a month", "₹1,00,000 invested once". */
 export function describeInvestment(inputs: PlanInputs): string {
@@ -33,7 +34,7 @@ export function describeOutcome(inputs: PlanInputs): string {
   }
   const target = `${formatRupees(inputs.amount)} in ${terms}`;
   if (monthlyAmount > 0) return `To reach ${target}, you would need ${describeInvestment(inputs)}.`;
-  return `The ${formatRupees(inputs.existingSavings)} you already have could reach ${target} on its own.`;
+  return `The ${formatRupees(inputs.existingSavings)} you already have could cover ${target} on its own.`;
 }
 
 export function describeGains(inputs: PlanInputs): string {
@@ -41,7 +42,7 @@ export function describeGains(inputs: PlanInputs): string {
   return `You would put in ${formatRupeesShort(investedAmount)}, and gains could add ${formatRupeesShort(gainAmount)}.`;
 }
 
-/** Empty when the results are equal, or when only one plan is a goal and they are not comparable. */
+/** Empty when the results are equal, or when the plans' amounts are of different kinds. */
 export function describeDifference(
   inputs: PlanInputs,
   base: PlanInputs,
@@ -51,7 +52,7 @@ export function describeDifference(
   const difference =
     getHeadlineAmount(inputs.mode, calculateProjection(inputs)) -
     getHeadlineAmount(base.mode, calculateProjection(base));
-  if (difference === 0 || isGoal !== (base.mode === 'goal')) return '';
+  if (difference === 0 || AMOUNT_KINDS[inputs.mode] !== AMOUNT_KINDS[base.mode]) return '';
 
   const amount = `${formatRupeesShort(Math.abs(difference))}${isGoal ? ' a month' : ''}`;
   return `That is ${amount} ${difference > 0 ? 'more' : 'less'} than ${baseLabel}.`;

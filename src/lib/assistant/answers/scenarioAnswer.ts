@@ -1,5 +1,6 @@
 import type { CalendarDate, PlanInputs } from '../../../types/models';
 import { formatQuantity, formatYears } from '../../format/quantities';
+import { formatRupees } from '../../format/rupees';
 import { INPUT_LIMITS } from '../../limits';
 import type { BasePlan } from '../basePlan';
 import type { InputRole } from '../parser/roleRules';
@@ -38,13 +39,16 @@ function describeClampedValues({ clampedValues }: Scenario): string[] {
   });
 }
 
+/** Only a goal counts existing savings. */
+function describeOmittedSavings(inputs: PlanInputs, base: PlanInputs): string {
+  if (base.mode !== 'goal' || inputs.mode === 'goal' || base.existingSavings === 0) return '';
+  return `I left out the ${formatRupees(base.existingSavings)} you already have.`;
+}
+
 /** The plan keeps its end date, so a late start leaves fewer years. */
 function answerDelay(inputs: PlanInputs, delayYears: number): ComputedAnswer {
   if (!Number.isInteger(delayYears)) {
-    return createAnswer(
-      'clarification',
-      'I work in whole years. Shall we try “What if I wait 1 year?”',
-    );
+    return createAnswer('clarification', CLARIFYING_QUESTIONS.fractionalYears);
   }
   if (delayYears >= inputs.years) {
     return createAnswer(
@@ -69,7 +73,8 @@ function answerTopic(
 ): ComputedAnswer {
   const isGoal = inputs.mode === 'goal';
   const hasStatedValues = Object.keys(statedValues).length > 0;
-  const { delayYears, futureAmount, target = isGoal ? inputs.amount : null } = statedValues;
+  const baseGoal = base.inputs.mode === 'goal' ? base.inputs : null;
+  const { delayYears, futureAmount, target = baseGoal?.amount ?? null } = statedValues;
 
   if (futureAmount !== undefined)
     return createAnswer('computed', describeFutureAmount(futureAmount, inputs));
@@ -100,5 +105,9 @@ export function answerScenario(
 ): ComputedAnswer {
   const answer = answerTopic(scenario, tokens, base, currentDate);
   if (answer.kind !== 'computed') return answer;
-  return { ...answer, text: joinSentences([...describeClampedValues(scenario), answer.text]) };
+  const notes = [
+    ...describeClampedValues(scenario),
+    describeOmittedSavings(scenario.inputs, base.inputs),
+  ];
+  return { ...answer, text: joinSentences([base.heading, ...notes, answer.text]) };
 }

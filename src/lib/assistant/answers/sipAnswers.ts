@@ -28,13 +28,19 @@ export function describeTrackedSip(sip: TrackedSip, currentDate: CalendarDate): 
     summary.currentMonthlyAmount > 0
       ? `${formatRupees(summary.currentMonthlyAmount)} a month`
       : 'stopped';
+  const progress =
+    sip.startDate < currentDate
+      ? `with ${formatRupeesShort(summary.investedAmount)} invested so far`
+      : `starting on ${formatDate(sip.startDate)}`;
+  // After a stated value, a projection that ignored it could read as growth to a lower figure.
+  const projectedValue = valuation?.projectedValue ?? summary.projectedValue;
   return joinSentences([
-    `“${sip.name}” is ${status}, with ${formatRupeesShort(summary.investedAmount)} invested so far.`,
+    `“${sip.name}” is ${status}, ${progress}.`,
     valuation &&
       `It was worth ${describeValue(valuation.value, valuation.gainPct)} on ${formatDate(valuation.date)}, ${TRACK_STATUS_PHRASES[valuation.trackStatus]} the return you expect.`,
     describeXirr(calculateSipXirr([sip])),
     !summary.isPastHorizon &&
-      `At ${formatPercent(sip.returnPct)} it could grow to ${formatRupeesShort(summary.projectedValue)} by ${formatMonthYear(summary.horizonDate)}.`,
+      `At ${formatPercent(sip.returnPct)} ${valuation ? 'that value' : 'it'} could grow to ${formatRupeesShort(projectedValue)} by ${formatMonthYear(summary.horizonDate)}.`,
   ]);
 }
 
@@ -47,11 +53,14 @@ export function describeSipTotals(sips: TrackedSip[], currentDate: CalendarDate)
       ? `, for ${totals.valuedSipCount} of ${sips.length} SIPs`
       : '';
   return joinSentences([
-    `You have put ${formatRupeesShort(totals.investedAmount)} into ${formatCount(sips.length, 'SIP')} so far, and add ${formatRupees(totals.monthlyAmount)} a month.`,
+    `You have put ${formatRupeesShort(totals.investedAmount)} into ${formatCount(sips.length, 'SIP')} so far.`,
+    totals.monthlyAmount > 0 &&
+      `Instalments come to ${formatRupees(totals.monthlyAmount)} a month.`,
     totals.valuedSipCount > 0 &&
       `The latest value is ${describeValue(totals.currentValue, totals.gainPct)}${coverage}.`,
     describeXirr(totals.xirr),
-    `In time, the total could grow to ${formatRupeesShort(totals.projectedValue)}.`,
+    totals.projectedValue > Math.max(totals.currentValue, totals.investedAmount) &&
+      `In time, the total could grow to ${formatRupeesShort(totals.projectedValue)}.`,
     totals.valuedSipCount === 0 && 'Add a current value in My SIPs to see your gain.',
   ]);
 }

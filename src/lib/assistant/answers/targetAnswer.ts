@@ -33,7 +33,7 @@ function formatDuration(monthCount: number): string {
   return monthCount % MONTHS_PER_YEAR === 0 ? years : `${years} and ${months}`;
 }
 
-/** A predicate: "could reach ₹1 Cr in 25 years and 6 months, around Jul 2052." */
+/** A verb phrase: "could reach ₹1 Cr in 25 years and 6 months, around Jul 2052." */
 export function describeTargetTime(
   inputs: PlanInputs,
   target: number,

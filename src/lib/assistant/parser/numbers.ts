@@ -5,6 +5,11 @@ function createSequence(words: string, firstValue: number, step: number): [strin
   return words.split(/\s+/).map((word, index) => [word, firstValue + index * step]);
 }
 
+/** Each row holds a value and its space-separated spellings. */
+export function createWordValues(rows: [number, string][]): Map<string, number> {
+  return new Map(rows.flatMap(([value, words]) => words.split(' ').map((word) => [word, value])));
+}
+
 const NUMBER_WORDS = new Map<string, number>([
   ...createSequence('zero one two three four five six seven eight nine ten eleven twelve', 0, 1),
   ...createSequence('thirteen fourteen fifteen sixteen seventeen eighteen nineteen', 13, 1),
@@ -17,19 +22,23 @@ const NUMBER_WORDS = new Map<string, number>([
 /** Numbers only before a scale word: "a lakh", "half crore", "do hazaar". */
 const SCALE_PREFIXES = new Map(Object.entries({ a: 1, half: 0.5, aadha: 0.5, do: 2, sawa: 1.25 }));
 
-const SCALE_WORDS = new Map<string, number>([
+const SCALE_WORDS = new Map([
   ...AMOUNT_MULTIPLIERS,
-  ...Object.entries({ hundred: 100, sau: 100, grand: 1_000, thousands: 1_000 }),
-  ...Object.entries({ hazar: 1_000, hazaar: 1_000, hajar: 1_000, hajaar: 1_000 }),
-  ...Object.entries({ lak: LAKH, laks: LAKH, lkh: LAKH, laakh: LAKH, million: 10 * LAKH }),
-  ...Object.entries({ karod: CRORE, karor: CRORE, cror: CRORE, billion: 100 * CRORE }),
+  ...createWordValues([
+    [100, 'hundred sau'],
+    [1_000, 'grand thousands hazar hazaar hajar hajaar'],
+    [LAKH, 'lak laks lkh lks laakh लाख'],
+    [10 * LAKH, 'million mn'],
+    [CRORE, 'karod karor cror करोड़'],
+    [100 * CRORE, 'billion'],
+  ]),
 ]);
 
 export const NUMBER_VOCABULARY = [...SCALE_WORDS.keys(), ...NUMBER_WORDS.keys()];
 
 export interface NumberMatch {
   value: number;
-  /** The product of the scale words that end the number; 1 when it has none. */
+  /** The value of the scale word that ends the number; 1 when it has none. */
   scale: number;
   /** The index of the first word after the number. */
   endIndex: number;
@@ -38,7 +47,7 @@ export interface NumberMatch {
 /** Reads "1,500", "twenty five", "seven point five" or "two and a half". */
 function readUnscaledNumber(words: string[], index: number): NumberMatch | null {
   const word = words[index] ?? '';
-  let value = /^\.?\d/.test(word) ? parseNumericInput(word) : (NUMBER_WORDS.get(word) ?? null);
+  let value = /^\d/.test(word) ? parseNumericInput(word) : (NUMBER_WORDS.get(word) ?? null);
   if (value === null) return null;
 
   let endIndex = index + 1;

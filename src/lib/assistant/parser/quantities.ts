@@ -13,6 +13,8 @@ export interface Quantity {
   after: Token[];
   /** The word that gave the unit, when it follows the number. */
   unitToken?: Token;
+  /** Whether `unit` is inferred from the size of the number alone. */
+  isUnitInferred?: boolean;
 }
 
 /** A number without a unit is an amount from this value up. */
@@ -21,15 +23,16 @@ const MIN_BARE_AMOUNT = 100;
 const MAX_MONTH_COUNT = 499;
 const YEARS_PER_DECADE = 10;
 
-function isCalendarYear(value: number): boolean {
-  return value > 2000 && value < 2100;
+function inferUnit(value: number): Unit {
+  if (value > 2000 && value < 2100) return 'calendarYear';
+  return value >= MIN_BARE_AMOUNT ? 'rupees' : 'none';
 }
 
 function readUnit(
   tokens: Token[],
   index: number,
   value: number,
-): Pick<Quantity, 'value' | 'unit' | 'unitToken'> {
+): Pick<Quantity, 'value' | 'unit' | 'unitToken' | 'isUnitInferred'> {
   const [token, nextToken, secondToken] = tokens.slice(index, index + 3);
   if (token?.unit) return { value, unit: token.unit };
 
@@ -47,8 +50,7 @@ function readUnit(
   const hasCurrencySuffix = hasTag([nextToken], 'currency') && !secondToken?.value;
   if (hasCurrencySuffix || hasTag([tokens[index - 1]], 'currency'))
     return { value, unit: 'rupees' };
-  if (isCalendarYear(value)) return { value, unit: 'calendarYear' };
-  return { value, unit: value >= MIN_BARE_AMOUNT ? 'rupees' : 'none' };
+  return { value, unit: inferUnit(value), isUnitInferred: true };
 }
 
 function takeWhile(tokens: Token[], isIncluded: (token: Token) => boolean): Token[] {

@@ -25,14 +25,16 @@ export interface Scenario {
   clampedValues: { role: InputRole; value: number }[];
 }
 
-export type ScenarioResult =
+type ScenarioResult =
   | { status: 'none' }
   | { status: 'ambiguous'; ambiguity: Ambiguity }
   | ({ status: 'parsed' } & Scenario);
 
 function selectMode(values: StatedValues, tokens: Token[], baseMode: PlanMode): PlanMode {
+  const solvesForDeposit = !('monthlyAmount' in values) || hasTag(tokens, 'asksDeposit');
+  const hasTarget = 'target' in values || (baseMode === 'goal' && !('lumpSum' in values));
   // "When do I reach 1 crore?" measures the plan against the target instead of replacing it.
-  if ('target' in values && !('monthlyAmount' in values) && !hasTag(tokens, 'when')) return 'goal';
+  if (hasTarget && solvesForDeposit && !hasTag(tokens, 'when')) return 'goal';
   if ('stepUpPct' in values || hasTag(tokens, 'stepUp')) return 'stepup';
   const keepsStepUp = baseMode === 'stepup' && !hasTag(tokens, 'noStepUp');
   if ('monthlyAmount' in values) return keepsStepUp ? 'stepup' : 'sip';
@@ -54,16 +56,20 @@ function findAmbiguity(values: StatedValues, tokens: Token[], mode: PlanMode): A
   for (const role of ['otherSchedule', 'unclear', 'unclearAmount'] as const) {
     if (role in values) return role;
   }
+  // "When will my money double?" must not double the target of a goal.
+  const hasFactor = tokens.some(({ unit }) => unit === 'times');
+  if (mode === 'goal' && hasFactor && hasTag(tokens, 'when')) return 'missingTarget';
   if (AMOUNT_KINDS[mode] !== 'monthlyAmount') return null;
   if ('lumpSum' in values || 'existingSavings' in values) return 'mixedModes';
   if ('monthlyAmount' in values) return null;
   if (hasTag(tokens, 'asksDeposit')) return 'missingTarget';
+  if (hasTag(tokens, 'once')) return 'missingAmount';
+
   // "My rent is 15k. What if I invest that?" must not fall back to the base plan's amount.
-  const investsOtherAmount =
-    hasTag(tokens, 'invest') &&
-    !('target' in values) &&
-    findQuantities(tokens).some(({ unit }) => unit === 'rupees');
-  return investsOtherAmount || hasTag(tokens, 'once') ? 'missingAmount' : null;
+  const hasAmount = findQuantities(tokens).some(({ unit }) => unit === 'rupees');
+  if (!hasAmount || 'target' in values) return null;
+  if (hasTag(tokens, 'invest')) return 'missingAmount';
+  return hasTag(tokens, 'target') && hasTag(tokens, 'otherTopic') ? 'missingTarget' : null;
 }
 
 /** Applies the what-if in `tokens` to `base`. "By 2040" is understood only with `currentYear`. */
@@ -75,7 +81,10 @@ export function readScenario(
   const slots = findWhatIfSlots(tokens);
   const removesStepUp = base.mode === 'stepup' && hasTag(tokens, 'noStepUp');
   if (slots.length === 0 && !removesStepUp) {
-    const addsStepUp = hasTag(tokens, 'stepUp') && hasTag(tokens, 'whatIf');
+    const addsStepUp =
+      hasTag(tokens, 'stepUp') &&
+      hasTag(tokens, 'whatIf', 'joiner') &&
+      !hasTag(tokens, 'definition');
     return addsStepUp ? { status: 'ambiguous', ambiguity: 'missingStepUp' } : { status: 'none' };
   }
 

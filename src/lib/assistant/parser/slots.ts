@@ -1,6 +1,6 @@
 import type { Tag } from './keywords';
 import { findQuantities, type Quantity, type Unit } from './quantities';
-import { type Role, ROLE_RULES, type RoleRule } from './roleRules';
+import { type Role, ROLE_RULES, type RuleConditions } from './roleRules';
 import { hasTag, isUnknownWord, type Token } from './tokenize';
 
 /** One number of the question and its effect on an input. */
@@ -8,6 +8,7 @@ export interface Slot {
   role: Role;
   operation: 'set' | 'add' | 'multiply';
   value: number;
+  unit: Unit;
   /** Whether it may replace an earlier slot of the same role: "from 5000 to 8000". */
   isOverride: boolean;
   clauseIndex: number;
@@ -15,12 +16,16 @@ export interface Slot {
 
 const AMOUNT_ROLES: Role[] = ['monthlyAmount', 'lumpSum', 'target', 'amount'];
 
+export function hasRole(slots: Slot[], role: Role): boolean {
+  return slots.some((slot) => slot.role === role);
+}
+
 export function setsAmount({ role, operation }: Slot): boolean {
   return operation === 'set' && AMOUNT_ROLES.includes(role);
 }
 
 /** The keywords that satisfy `rule`, or null when a condition fails. */
-function matchRule(rule: RoleRule, quantity: Quantity, tokens: Token[]): Token[] | null {
+function matchRule(rule: RuleConditions, quantity: Quantity, tokens: Token[]): Token[] | null {
   const { distance = 1, min = 0, max = Infinity } = rule;
   if (quantity.value < min || quantity.value > max) return null;
   if (rule.anywhere?.some((tag) => !hasTag(tokens, tag))) return null;
@@ -43,9 +48,9 @@ function matchRule(rule: RoleRule, quantity: Quantity, tokens: Token[]): Token[]
 }
 
 function findRole(quantity: Quantity, tokens: Token[]): { role: Role; keywords: Token[] } {
-  for (const rule of ROLE_RULES[quantity.unit]) {
-    const keywords = matchRule(rule, quantity, tokens);
-    if (keywords) return { role: rule.role, keywords };
+  for (const [role, conditions] of ROLE_RULES[quantity.unit]) {
+    const keywords = matchRule(conditions, quantity, tokens);
+    if (keywords) return { role, keywords };
   }
   // A number without a unit describes a word beside it ("2 kids", "niece is 4"), if there is one.
   const { unit, before, after } = quantity;
@@ -70,18 +75,28 @@ function findChangeKeyword({ before, after }: Quantity, tokens: Token[]): Token 
   return after.slice(0, hasTag([after[0]], 'monthly', 'sip', 'return') ? 2 : 1).find(isComparative);
 }
 
+/** "Reduce the step-up by 3%" changes the rate, whereas "increase by 3% a year" states it. */
+function canBeRelative(role: Role, { before }: Quantity): boolean {
+  if (role !== 'stepUpPct') return role !== 'delayYears';
+  const [, noun, verb] = before;
+  return hasTag([noun], 'stepUp') && hasTag([verb], 'increase', 'decrease');
+}
+
 function createSlot(role: Role, quantity: Quantity, changeKeyword?: Token): Slot {
   const { value, unit, before, clauseIndex } = quantity;
   const slot: Slot = {
     role,
     operation: 'set',
     value,
+    unit,
     isOverride: hasTag(before, 'whatIf', 'to'),
     clauseIndex,
   };
   if (unit === 'times') return { ...slot, operation: 'multiply' };
 
-  const change = hasTag([changeKeyword], 'decrease', 'less') ? -value : value;
+  // "Start 5 years earlier" lengthens the plan; "retire 5 years earlier" shortens it.
+  const movesStart = role === 'years' && hasTag(before, 'start');
+  const change = hasTag([changeKeyword], 'decrease', 'less') && !movesStart ? -value : value;
   if (unit === 'percent' && role === 'amount') {
     // "drops to 8%" states a rate; only a difference can apply to the amount.
     if (!changeKeyword) return { ...slot, role: 'returnPct' };
@@ -105,8 +120,9 @@ export function findSlots(tokens: Token[]): Slot[] {
     replacedUnit = hasTag([quantity.before[0]], 'negation', 'from') ? quantity.unit : null;
 
     const { role, keywords } = findRole(quantity, tokens);
-    const isAbsolute = role === 'stepUpPct' || role === 'delayYears';
-    const changeKeyword = isAbsolute ? undefined : findChangeKeyword(quantity, tokens);
+    const changeKeyword = canBeRelative(role, quantity)
+      ? findChangeKeyword(quantity, tokens)
+      : undefined;
     for (const keyword of [...keywords, changeKeyword, quantity.unitToken]) {
       usedKeywords.add(keyword);
     }

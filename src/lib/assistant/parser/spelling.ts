@@ -1,6 +1,9 @@
 // Shorter words are one edit away from too many others.
 const MIN_TRANSPOSED_LENGTH = 4;
 const MIN_EDITED_LENGTH = 5;
+const MIN_INFLECTED_LENGTH = 9;
+
+const INFLECTION_PATTERN = /(ing|ed)$/;
 
 /** Whether one transposition, substitution, deletion or insertion turns `word` into `candidate`. */
 function isTypoOf(word: string, candidate: string): boolean {
@@ -34,8 +37,12 @@ export function correctSpelling(word: string, vocabulary: Vocabulary): string {
   const candidates = vocabulary.get(word.charAt(0));
   if (!candidates || candidates.has(word) || word.length < MIN_TRANSPOSED_LENGTH) return word;
 
-  const stem = word.replace(/(ing|ed)$/, '');
-  if (candidates.has(stem)) return stem;
-  if (stem !== word && candidates.has(`${stem}e`)) return `${stem}e`;
-  return [...candidates].find((candidate) => isTypoOf(word, candidate)) ?? word;
+  const forms = [word, word.replace(INFLECTION_PATTERN, ''), word.replace(INFLECTION_PATTERN, 'e')];
+  const knownForm = forms.find((form) => candidates.has(form));
+  if (knownForm) return knownForm;
+
+  const typoForms = word.length < MIN_INFLECTED_LENGTH ? [word] : forms;
+  return (
+    [...candidates].find((candidate) => typoForms.some((form) => isTypoOf(form, candidate))) ?? word
+  );
 }

@@ -2,7 +2,7 @@ import type { PlanInputs, PlanMode } from '../../../types/models';
 import { getPlanDeposits } from '../../calculations/projection';
 import { AMOUNT_KINDS } from '../../limits';
 import type { Role } from './roleRules';
-import type { Slot } from './slots';
+import { hasRole, type Slot } from './slots';
 import { hasTag, type Token } from './tokenize';
 
 /** The values that the question states, after relative changes and before clamping. */
@@ -10,20 +10,28 @@ export type StatedValues = Partial<Record<Role, number>>;
 
 /** Whether the question describes a step-up that none of `slots` accounts for. */
 function hasUnstatedStepUp(slots: Slot[], tokens: Token[]): boolean {
-  if (slots.some(({ role }) => role === 'stepUpPct')) return false;
+  if (hasRole(slots, 'stepUpPct')) return false;
   if (hasTag(tokens, 'stepUp')) return true;
   const hasOtherChange = hasTag(tokens, 'to') || slots.some(({ operation }) => operation !== 'set');
   return hasTag(tokens, 'increase') && hasTag(tokens, 'yearly') && !hasOtherChange;
 }
 
-/** Settles the roles that depend on the base plan's `mode` or on the other `slots`. */
-function resolveRole(
-  { role, operation }: Slot,
-  slots: Slot[],
-  tokens: Token[],
-  mode: PlanMode,
-): Role {
-  const setsGoal = slots.some((slot) => slot.role === 'target') && !hasTag(tokens, 'when');
+/** A bare first number is the age when a later one is the end age: "29 now, 5 cr by 55". */
+function isStartAge(slot: Slot, [firstSlot, ...otherSlots]: Slot[]): boolean {
+  const isAgeCandidate = slot === firstSlot && slot.unit === 'none';
+  return isAgeCandidate && hasRole(otherSlots, 'endAge') && !hasRole(otherSlots, 'age');
+}
+
+/** Whether the last value settles an unclear one: "15 or 20 years, make it 20 years". */
+function isSuperseded({ unit, clauseIndex }: Slot, lastSlot?: Slot): boolean {
+  if (!lastSlot?.isOverride) return false;
+  return lastSlot.clauseIndex > clauseIndex && (unit === 'none' || unit === lastSlot.unit);
+}
+
+/** Resolves the roles that depend on the base plan's `mode` or on the other `slots`. */
+function resolveRole(slot: Slot, slots: Slot[], tokens: Token[], mode: PlanMode): Role {
+  const { role, operation } = slot;
+  const setsGoal = hasRole(slots, 'target') && !hasTag(tokens, 'when');
   switch (role) {
     case 'amount':
       return mode === 'goal' && operation !== 'multiply' ? 'monthlyAmount' : AMOUNT_KINDS[mode];
@@ -35,22 +43,25 @@ function resolveRole(
       return setsGoal || mode === 'goal' ? role : 'lumpSum';
     case 'rate':
       return hasUnstatedStepUp(slots, tokens) ? 'stepUpPct' : 'returnPct';
+    case 'unclear':
+    case 'endAge':
+      return isStartAge(slot, slots) ? 'age' : role;
     default:
       return role;
   }
 }
 
 export function applySlots(slots: Slot[], tokens: Token[], base: PlanInputs): StatedValues {
-  const { monthlyAmount } = getPlanDeposits(base);
   const baseValues: StatedValues = {
     ...base,
-    monthlyAmount,
+    ...getPlanDeposits(base),
     [AMOUNT_KINDS[base.mode]]: base.amount,
   };
   const values: StatedValues = {};
 
   for (const slot of slots) {
     const role = resolveRole(slot, slots, tokens, base.mode);
+    if (role === 'unclear' && isSuperseded(slot, slots.at(-1))) continue;
     const previousValue = values[role] ?? baseValues[role] ?? 0;
     if (slot.operation === 'add') {
       values[role] = previousValue + slot.value;

@@ -1,5 +1,5 @@
 import { KEYWORDS, PHRASE_REWRITES, splitKeywords, type Tag } from './keywords';
-import { NUMBER_VOCABULARY, readNumber } from './numbers';
+import { createWordValues, NUMBER_VOCABULARY, readNumber } from './numbers';
 import { correctSpelling, createVocabulary } from './spelling';
 
 export interface Token {
@@ -13,14 +13,16 @@ export interface Token {
 }
 
 const MAX_KEYWORD_WORD_COUNT = 6;
-const FACTOR_WORDS = new Map([
-  ...Object.entries({ double: 2, doubled: 2, doubles: 2, doubling: 2, twice: 2, dugna: 2 }),
-  ...Object.entries({ triple: 3, tripled: 3, thrice: 3, quadruple: 4 }),
-  ...Object.entries({ half: 0.5, halve: 0.5, halved: 0.5, aadha: 0.5, aadhi: 0.5, adha: 0.5 }),
+const FACTOR_WORDS = createWordValues([
+  [0.5, 'half halve aadha aadhi adha'],
+  [2, 'double twice dugna'],
+  [3, 'triple thrice'],
+  [4, 'quadruple'],
 ]);
 
-/** Grouped or plain digits, a word, or one symbol. */
-const WORD_PATTERN = /(\d{1,3}(,\d{2,3})*,\d{3}(?!\d)|\d+)(\.\d+)?|[a-z]+|[₹%@+&,.;?!\n]/g;
+/** Grouped or plain digits, a word in Latin or an Indian script, or one symbol. */
+const WORD_PATTERN =
+  /(\d{1,3}(,\d{2,3})*,\d{3}(?!\d)|\d+)(\.\d+)?|[a-z]+|[\u0904-\u0dff]+|[₹%@+&,.;?!\n]/g;
 const CLAUSE_SEPARATORS = ',.;?!\n';
 
 const tagsByKeyword = new Map<string, Tag[]>();
@@ -52,8 +54,7 @@ function normalizeWords(text: string): string[] {
   for (const [phrase, replacement] of Object.entries(PHRASE_REWRITES)) {
     sentence = sentence.replaceAll(` ${phrase} `, ` ${replacement} `);
   }
-  const words = sentence.split(' ').filter(Boolean);
-  return words.map((word) => correctSpelling(word, vocabulary));
+  return sentence.split(' ').filter(Boolean);
 }
 
 /** The longest keyword that starts at `index` and ends after `minEndIndex`. */
@@ -72,6 +73,10 @@ function readKeyword(
 
 export function hasTag(tokens: readonly (Token | undefined)[], ...tags: Tag[]): boolean {
   return tokens.some((token) => token?.tags.some((tag) => tags.includes(tag)));
+}
+
+export function countNumbers(tokens: Token[]): number {
+  return tokens.filter(({ value }) => value !== null).length;
 }
 
 export function isUnknownWord({ tags, value }: Token): boolean {
@@ -95,8 +100,7 @@ function retagNegatedModes(tokens: Token[]): void {
   });
 }
 
-export function tokenizeText(text: string): Token[] {
-  const words = normalizeWords(text);
+function tokenizeWords(words: string[]): Token[] {
   const tokens: Token[] = [];
   let clauseIndex = 0;
 
@@ -124,4 +128,13 @@ export function tokenizeText(text: string): Token[] {
   }
   retagNegatedModes(tokens);
   return tokens;
+}
+
+export function tokenizeText(text: string): Token[] {
+  return tokenizeWords(normalizeWords(text).map((word) => correctSpelling(word, vocabulary)));
+}
+
+/** Without spelling correction: a plan named "Riser" is not a typo of "rise". */
+export function tokenizeName(name: string): Token[] {
+  return tokenizeWords(normalizeWords(name));
 }

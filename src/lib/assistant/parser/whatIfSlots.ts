@@ -1,5 +1,5 @@
 import type { Role } from './roleRules';
-import { findSlots, setsAmount, type Slot } from './slots';
+import { findSlots, hasRole, setsAmount, type Slot } from './slots';
 import { hasTag, isUnknownWord, type Token } from './tokenize';
 
 /** Roles that need a keyword, unlike `years`, which any duration gets. */
@@ -36,7 +36,8 @@ function isWhatIf(slots: Slot[], tokens: Token[], endsOnOtherTopic: boolean): bo
   const lastClauseIndex = slots.at(-1)?.clauseIndex ?? 0;
   const closingTokens = tokens.filter(({ clauseIndex }) => clauseIndex >= lastClauseIndex);
   if (hasTag(closingTokens, 'opinion')) {
-    return roles.size > 1 && asksResult;
+    const testsTarget = roles.has('target') && roles.has('monthlyAmount');
+    return testsTarget || (roles.size > 1 && asksResult);
   }
   if (hasTag(tokens, 'tax') && !hasTag(tokens, 'afterTax')) {
     return roles.size > 1 && hasTag(tokens, 'sip', 'monthly', 'once');
@@ -65,8 +66,7 @@ export function findWhatIfSlots(tokens: Token[]): Slot[] {
   if (slots.some(setsAmount)) return slots;
 
   // A removed clause may hold the only amount: "I have been investing 8k. What if I double it?"
-  const amountSlots = findSlots(tokens).filter(
-    (slot) => setsAmount(slot) && slot.role !== 'amount',
-  );
-  return [...amountSlots, ...slots];
+  const allSlots = findSlots(tokens);
+  if (hasRole(allSlots, 'target')) return allSlots;
+  return [...allSlots.filter((slot) => setsAmount(slot) && slot.role !== 'amount'), ...slots];
 }
