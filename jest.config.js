@@ -1,12 +1,12 @@
 const UNIT_TEST_DIRECTORIES = ['<rootDir>/test/lib/', '<rootDir>/test/storage/'];
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, ignoredPatterns = []) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: UNIT_TEST_DIRECTORIES,
+    testPathIgnorePatterns: [...UNIT_TEST_DIRECTORIES, ...ignoredPatterns],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
     transformIgnorePatterns: [
       '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom))',
@@ -30,7 +30,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: UNIT_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
     },
-    createPlatformProject('ios'),
+    createPlatformProject('ios', ['android.test']),
     createPlatformProject('android'),
   ],
 };

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, TextInput } from 'react-native';
 
 /** A phone draws no focus ring, selects no text on a drag and grows a multiline field. */
 const PHONE_STYLES = `
@@ -14,6 +14,7 @@ export function installPolyfills(): void {
     announceForAccessibilityWithOptions: AccessibilityInfo.announceForAccessibility,
     sendAccessibilityEvent() {},
   });
+  Object.assign(Appearance, { setColorScheme() {} });
   document.head.append(
     Object.assign(document.createElement('style'), { textContent: PHONE_STYLES }),
   );

@@ -33,6 +33,7 @@ export const AMOUNT_KINDS = {
 export type AmountKind = (typeof AMOUNT_KINDS)[PlanMode];
 
 export const MIN_START_DATE = '1990-01-01';
+export const MAX_STORED_DATE = '2199-12-31';
 export const MAX_START_YEARS_AHEAD = 5;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_FUND_NAME_LENGTH = 100;

@@ -13,6 +13,7 @@ import {
   type InputLimit,
   isWithinLimit,
   MAX_FUND_NAME_LENGTH,
+  MAX_STORED_DATE,
   MIN_START_DATE,
 } from './limits';
 import { countCharacters, getNameError, normalizeName } from './names';
@@ -27,7 +28,7 @@ function createStringSchema(isValid: (text: string) => boolean) {
 
 const id = createStringSchema((text) => text !== '');
 const calendarDate = createStringSchema(
-  (text) => /^\d{4}-/.test(text) && text >= MIN_START_DATE && toCalendarDate(text) === text,
+  (text) => text >= MIN_START_DATE && text <= MAX_STORED_DATE && toCalendarDate(text) === text,
 );
 // One spelling per instant lets timestamps be compared as strings.
 const timestamp = createStringSchema((text) => new Date(text).toJSON() === text);

@@ -10,6 +10,7 @@ import {
   isWithinLimit,
   MAX_FUND_NAME_LENGTH,
   MAX_START_YEARS_AHEAD,
+  MAX_STORED_DATE,
   MIN_START_DATE,
   roundToUnit,
 } from './limits';
@@ -72,6 +73,7 @@ function getStartDateError(
 }
 
 export function getStopDateError(stopDate: CalendarDate, startDate: CalendarDate): string | null {
+  if (stopDate > MAX_STORED_DATE) return 'Pick an earlier date.';
   return stopDate < startDate
     ? `This SIP starts on ${formatDate(startDate)}. Pick a later date.`
     : null;

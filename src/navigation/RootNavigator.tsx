@@ -39,7 +39,12 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="YearTable" component={YearTableScreen} />
       <Stack.Screen name="Share" component={ShareScreen} />
-      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen
+        name="Compare"
+        component={CompareScreen}
+        // From iOS 26 a swipe anywhere goes back, which would cancel scrubbing the chart.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="SipDetail" component={SipDetailScreen} />
       <Stack.Screen name="SipForm" component={SipFormScreen} />
       <Stack.Screen

@@ -1,18 +1,18 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
 import { Platform, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { AdSlot } from '../components/ads/AdSlot';
 import { AppText } from '../components/shared/AppText';
 import { commitFocusedField } from '../components/shared/focus';
 import { playHaptic } from '../components/shared/haptics';
 import { Icon } from '../components/shared/Icon';
+import { ScrollFade } from '../components/shared/Screen';
 import { Touchable } from '../components/shared/Touchable';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useLayout } from '../hooks/useLayout';
 import { useTransformTransition } from '../hooks/useTransformTransition';
 import { DURATIONS_MS, RADII, SPACING, TAB_BAR_HEIGHT } from '../theme/metrics';
-import { createThemedStyles, useTheme } from '../theme/ThemeContext';
+import { createThemedStyles } from '../theme/ThemeContext';
 import { CAPPED_FONT_SCALE } from '../theme/typography';
 
 /** In the navigator's order. */
@@ -29,8 +29,7 @@ const CAPSULE_PADDING = SPACING.xxs;
 /** The banner and the capsule. Both take their own space and hide while the keyboard is open. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardOpen = useIsKeyboardOpen();
   const transition = useTransformTransition(DURATIONS_MS.indicator);
   const { contentWidth } = useLayout();
   const tabWidth = contentWidth / TABS.length;
@@ -47,10 +46,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View
-      style={[{ paddingBottom: insets.bottom + SPACING.xs }, isKeyboardVisible && styles.hidden]}
-    >
-      <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
+    <View style={[{ paddingBottom: insets.bottom + SPACING.xs }, isKeyboardOpen && styles.hidden]}>
+      <ScrollFade />
       <View style={[styles.column, { width: contentWidth + 2 * (CAPSULE_PADDING + 1) }]}>
         <AdSlot />
         <View role="tablist" style={styles.capsule}>
@@ -94,14 +91,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const useStyles = createThemedStyles(({ colors, raisedShadow }) => ({
   hidden: { display: 'none' },
-  fade: {
-    position: 'absolute',
-    top: -SPACING.sm,
-    left: 0,
-    right: 0,
-    height: SPACING.sm,
-    pointerEvents: 'none',
-  },
   column: { alignSelf: 'center', gap: SPACING.xs },
   capsule: {
     height: TAB_BAR_HEIGHT,

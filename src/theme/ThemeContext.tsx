@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, type ReactNode, useContext, useEffect } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet, useColorScheme } from 'react-native';
 import { logError } from '../lib/logError';
 import type { ThemePreference } from '../types/models';
 import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
@@ -17,6 +17,11 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  // Dialogs, pickers and the share sheet follow the native appearance.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   useEffect(() => {
     setBackgroundColorAsync(theme.colors.background).catch(logError);

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { createTrackedSips } from '../support/factories';
 import {
   advanceTime,
   createTestApp,
+  emitMockedEvent,
   launchApp,
   relaunchApp,
   renderApp,
@@ -47,10 +48,9 @@ describe('the banner', () => {
   });
 
   it('hides while the keyboard is open', async () => {
-    await useKeyboardState.withImplementation(
-      (selector) => selector({ isVisible: true }),
-      renderApp,
-    );
+    await renderApp();
+
+    emitMockedEvent(KeyboardEvents.addListener, 'keyboardWillShow');
 
     expect(queryBanner()).toBeNull();
   });

@@ -54,7 +54,7 @@ describe('Goal mode', () => {
     await enterFieldValue('Target', '25L');
     await enterFieldValue('Years', '12');
 
-    await toggleSwitch('Show in today’s ₹');
+    await toggleSwitch("Show in today's ₹");
 
     expect(getHeadline()).toHaveTextContent(/₹7,800$/);
     expect(screen.getByText('₹50.3 L, or ₹15,700 a month')).toBeVisible();
@@ -112,7 +112,7 @@ describe('the year table', () => {
     ],
   ])('exports plain numbers with inflationOn %s', async (inflationOn, text) => {
     await enterFieldValue('Years', '1');
-    if (inflationOn) await toggleSwitch('Show in today’s ₹');
+    if (inflationOn) await toggleSwitch("Show in today's ₹");
     await pressButton('Year table');
 
     await pressButton('Export as CSV');

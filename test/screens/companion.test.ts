@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createSavedPlan } from '../support/factories';
-import { advanceTime, relaunchApp, renderApp } from '../support/renderApp';
+import { advanceTime, emitMockedEvent, relaunchApp, renderApp } from '../support/renderApp';
 import {
   enterFieldValue,
   moveSlider,
@@ -106,10 +106,7 @@ describe('milestones', () => {
 
   it('only highlights once reduced motion is turned on', async () => {
     await renderApp();
-    const [, onChange] = AccessibilityInfo.addEventListener.mock.calls.find(
-      ([name]) => name === 'reduceMotionChanged',
-    );
-    act(() => onChange(true));
+    emitMockedEvent(AccessibilityInfo.addEventListener, 'reduceMotionChanged', true);
 
     await crossOneCrore();
 

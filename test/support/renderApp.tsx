@@ -37,6 +37,12 @@ export function setAppState(state: string) {
   });
 }
 
+/** Calls the last listener that the mock `addListener` received for `eventName`. */
+export function emitMockedEvent(addListener, eventName: string, payload?) {
+  const [, listener] = addListener.mock.calls.findLast(([name]) => name === eventName);
+  act(() => void listener(payload));
+}
+
 /** `scenario` overrides the fakes' outcomes. The other options are the stored data. */
 export function createTestApp({ scenario: overrides, settings, ...rows } = {}) {
   const scenario = createScenario(overrides);

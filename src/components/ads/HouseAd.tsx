@@ -41,7 +41,7 @@ export function HouseAd({ isPersonalised, rotationIndex }: HouseAdProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const { isStacked } = useLayout();
+  const { isCompact, isStacked } = useLayout();
   const savedPlanCount = usePlans((state) => state.rows.length);
   const trackedSipCount = useSips((state) => state.rows.length);
   const headline = selectHouseAd(
@@ -64,7 +64,11 @@ export function HouseAd({ isPersonalised, rotationIndex }: HouseAdProps) {
         style={styles.content}
       >
         {!isStacked && (
-          <AppText variant="small" color="secondaryText" style={styles.headline}>
+          <AppText
+            variant={isCompact ? 'caption' : 'small'}
+            color="secondaryText"
+            style={styles.headline}
+          >
             {headline}
           </AppText>
         )}

@@ -6,6 +6,7 @@ import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeContext';
 import { CAPPED_FONT_SCALE, FONT_FAMILIES } from '../../theme/typography';
 import { Column } from '../shared/Flex';
+import { useScrubbing } from './useScrubbing';
 
 const CHART_HEIGHT = 190;
 const AXIS_FONT_SIZE = 11;
@@ -49,6 +50,7 @@ function formatYearLabel(year: number, lastYear: number): string {
 export function YearChart({ points, series, summary, selectedIndex, onSelect }: YearChartProps) {
   const { colors } = useTheme();
   const { cardContentWidth, fontScale } = useLayout();
+  const interaction = useScrubbing(onSelect);
   const lastYear = points.at(-1)?.year ?? 0;
 
   const chartSeries = useMemo(
@@ -82,13 +84,7 @@ export function YearChart({ points, series, summary, selectedIndex, onSelect }: 
         formatXLabel={(year) => formatYearLabel(Number(year), lastYear)}
         formatYLabel={formatRupeesLabel}
         selectedIndex={selectedIndex}
-        interaction={
-          onSelect && {
-            mode: 'scrub',
-            selectionPersistence: 'none',
-            onSelect: ({ index }) => onSelect(index),
-          }
-        }
+        interaction={interaction}
         crosshair={{ color: colors.captionText, strokeDasharray: [3, 3] }}
         activeDot={{ radius: 5, fill: 'series', stroke: colors.surface, strokeWidth: 2 }}
         theme={{

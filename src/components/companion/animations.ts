@@ -1,11 +1,18 @@
 import type { CSSAnimationKeyframes, CSSAnimationProperties } from 'react-native-reanimated';
+import { DURATIONS_MS } from '../../theme/metrics';
 import type { CompanionMood } from './moods';
 
-function createLoop(durationMs: number, keyframes: CSSAnimationKeyframes): CSSAnimationProperties {
+const DANCE_CYCLE_MS = 750;
+
+function createLoop(
+  durationMs: number,
+  keyframes: CSSAnimationKeyframes,
+  iterationCount: number | 'infinite' = 'infinite',
+): CSSAnimationProperties {
   return {
     animationName: keyframes,
     animationDuration: durationMs,
-    animationIterationCount: 'infinite',
+    animationIterationCount: iterationCount,
     animationTimingFunction: 'ease-in-out',
   };
 }
@@ -44,13 +51,17 @@ export const BODY_ANIMATIONS: Record<CompanionMood, CSSAnimationProperties> = {
   sleeping: createLoop(4_200, { from: AT_REST, '50%': createKeyframe(0.96), to: AT_REST }),
   excited: createReaction(1.07),
   thinking: createReaction(0.92),
-  celebrating: createLoop(750, {
-    from: AT_REST,
-    '25%': createKeyframe(1.06, -7, -7),
-    '50%': createKeyframe(0.92, 4),
-    '75%': createKeyframe(1.06, 15, -7),
-    to: AT_REST,
-  }),
+  celebrating: createLoop(
+    DANCE_CYCLE_MS,
+    {
+      from: AT_REST,
+      '25%': createKeyframe(1.06, -7, -7),
+      '50%': createKeyframe(0.92, 4),
+      '75%': createKeyframe(1.06, 15, -7),
+      to: AT_REST,
+    },
+    DURATIONS_MS.celebration / DANCE_CYCLE_MS,
+  ),
 };
 
 const EYES_OPEN = { transform: [{ scaleY: 1 }] };

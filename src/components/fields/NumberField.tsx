@@ -14,7 +14,6 @@ import { type NumberInputOptions, useNumberInput } from './useNumberInput';
 const FONT_SIZE = 17;
 const MIN_TEXT_WIDTH = { regular: 95, compact: 60 };
 const MAX_TEXT_LENGTH = 24;
-const HIT_SLOP = { top: 3, bottom: 3 };
 
 /** A label beside a `NumberInput`. The two are separate so that only the input renders in a drag. */
 export function NumberField({ label, children }: { label: string; children: ReactNode }) {
@@ -51,7 +50,7 @@ export function NumberInput({ label, ...options }: NumberInputOptions & { label:
         // On iOS this adds a Done bar to the number pad, which has no return key.
         returnKeyType="done"
         maxLength={MAX_TEXT_LENGTH}
-        hitSlop={HIT_SLOP}
+
         style={[
           styles.input,
           isEditing && styles.focusedInput,
@@ -64,14 +63,15 @@ export function NumberInput({ label, ...options }: NumberInputOptions & { label:
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: { columnGap: SPACING.xxs },
+  // Above the slider that follows it, so that a low tap on the input does not move the slider.
+  field: { columnGap: SPACING.xxs, zIndex: 1, pointerEvents: 'box-none' },
   input: {
-    minHeight: MIN_TOUCH_SIZE - HIT_SLOP.top - HIT_SLOP.bottom,
-    paddingHorizontal: 10,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 9,
     paddingVertical: 0,
-    borderRadius: RADII.control - 2,
-    borderWidth: 1.5,
-    borderColor: colors.primaryContainer,
+    borderRadius: RADII.control,
+    borderWidth: 2,
+    borderColor: colors.surface,
     backgroundColor: colors.primaryContainer,
     color: colors.amountText,
     fontFamily: FONT_FAMILIES.semibold,

@@ -82,6 +82,7 @@ export function StepSlider(props: StepSliderProps) {
 
 const styles = StyleSheet.create({
   // The touch target is taller than the thumb, so it can overlap the gaps around it.
-  container: { height: MIN_TOUCH_SIZE, marginTop: -6, marginBottom: -4 },
-  slider: { height: MIN_TOUCH_SIZE },
+  container: { height: MIN_TOUCH_SIZE, marginTop: -8, marginBottom: -2 },
+  // In a row the native control stretches to this height. On Android it is otherwise about 18.
+  slider: { height: MIN_TOUCH_SIZE, flexDirection: 'row' },
 });

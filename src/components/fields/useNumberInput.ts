@@ -32,6 +32,11 @@ export function useNumberInput({ value, limit, onChange, onCommit }: NumberInput
     setDraft({ text, valueAtFocus: value, selection: { start: 0, end: text.length } });
   }
 
+  /** Hands the selection back to the user once the initial select-all has been applied. */
+  function releaseSelection() {
+    setDraft((current) => current && { ...current, selection: undefined });
+  }
+
   function changeText(text: string) {
     const valueAtFocus = draft?.valueAtFocus ?? value;
     const typedValue = parseNumericInput(text);
@@ -61,8 +66,10 @@ export function useNumberInput({ value, limit, onChange, onCommit }: NumberInput
     value: draft?.text ?? displayText,
     selection: draft?.selection,
     onFocus: startEditing,
-    // A second tap places the caret.
-    onPressIn: () => draft && setDraft({ ...draft, selection: undefined }),
+    onPressIn: releaseSelection,
+    onSelectionChange({ nativeEvent: { selection } }) {
+      if (selection.start === 0 && selection.end === draft?.text.length) releaseSelection();
+    },
     onChangeText: changeText,
     onBlur: commitDraft,
   } satisfies TextInputProps;

@@ -11,16 +11,23 @@ interface EmptyStateProps {
   title: string;
   message: string;
   mood?: CompanionMood;
+  hasCompanion?: boolean;
   /** The actions. */
   children?: ReactNode;
 }
 
-export function EmptyState({ title, message, mood = 'sleeping', children }: EmptyStateProps) {
+export function EmptyState({
+  title,
+  message,
+  mood = 'sleeping',
+  hasCompanion = true,
+  children,
+}: EmptyStateProps) {
   const { isCompact } = useLayout();
   return (
     <Column gap="xs" style={styles.container}>
-      <Companion mood={mood} size={isCompact ? 104 : 144} />
-      <Heading variant="section" align="center">
+      {hasCompanion && <Companion mood={mood} size={isCompact ? 104 : 144} />}
+      <Heading variant={isCompact ? 'cardTitle' : 'section'} align="center">
         {title}
       </Heading>
       <AppText variant="small" color="secondaryText" align="center" style={styles.message}>

@@ -19,10 +19,11 @@ interface InfoRowProps {
 }
 
 export function InfoRow({ icon, tone, title, subtitle, trailing }: InfoRowProps) {
-  const { isStacked } = useLayout();
+  const { isCompact, isStacked } = useLayout();
+  const hasRoomForIcon = trailing ? !isCompact : !isStacked;
   return (
     <Row fill gap="sm" style={styles.row}>
-      {!isStacked && <IconTile name={icon} tone={tone} />}
+      {hasRoomForIcon && <IconTile name={icon} tone={tone} />}
       <ReflowRow fill gap="xs">
         <Column fill>
           <AppText weight="medium" color={tone === 'error' ? 'error' : 'bodyText'}>

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ComponentProps, type ReactNode, useContext } from 'react';
+import { type ComponentProps, createContext, type ReactNode, useContext, useState } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,12 @@ export function BackgroundGradient({ top }: { top: number }) {
       style={[useStyles().gradient, { top }]}
     />
   );
+}
+
+/** Fades out the content that scrolls behind the top edge of its parent. */
+export function ScrollFade() {
+  const { background } = useTheme().colors;
+  return <LinearGradient colors={[`${background}00`, background]} style={useStyles().fade} />;
 }
 
 interface ScreenProps {
@@ -43,7 +49,12 @@ export function Screen({ header, footer, children }: ScreenProps) {
       <BackgroundGradient top={0} />
       {header && <View style={sideMargins}>{header}</View>}
       <View style={styles.content}>{children}</View>
-      {footer && <View style={[styles.footer, sideMargins]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, sideMargins]}>
+          <ScrollFade />
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -59,17 +70,25 @@ export function useContentStyle(): ViewStyle {
   };
 }
 
+/** Lets a child suspend the scrolling of its `ScreenScrollView` during a gesture. */
+export const ScrollLockContext = createContext<(isLocked: boolean) => void>(() => {});
+
 export function ScreenScrollView({
   contentContainerStyle,
   ...props
 }: ComponentProps<typeof KeyboardAwareScrollView>) {
+  const [isLocked, setIsLocked] = useState(false);
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useContentStyle(), contentContainerStyle]}
-      {...props}
-    />
+    <ScrollLockContext value={setIsLocked}>
+      <KeyboardAwareScrollView
+        disableScrollOnKeyboardHide
+        scrollEnabled={!isLocked}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[useContentStyle(), contentContainerStyle]}
+        {...props}
+      />
+    </ScrollLockContext>
   );
 }
 
@@ -77,5 +96,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   gradient: { position: 'absolute', left: 0, right: 0, height: 220 },
   content: { flex: 1 },
+  fade: {
+    position: 'absolute',
+    top: -SPACING.sm,
+    left: 0,
+    right: 0,
+    height: SPACING.sm,
+    pointerEvents: 'none',
+  },
   footer: { gap: SPACING.xxs, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 }));

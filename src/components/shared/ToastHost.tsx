@@ -38,6 +38,8 @@ function ToastView({ type, text1, props: { action }, hide }: ToastViewProps) {
       {action && (
         <Touchable
           accessibilityLabel={action.label}
+          // The toast's pan responder would take over a tap that moves by 2 points.
+          cancelable={false}
           onPress={() => {
             hide();
             action.onPress();
@@ -71,6 +73,7 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
+      swipeable={false}
       topOffset={insets.top + SPACING.xs}
       bottomOffset={insets.bottom + TAB_BAR_HEIGHT + bannerClearance + SPACING.lg}
     />

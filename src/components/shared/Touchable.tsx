@@ -34,6 +34,8 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
       role="button"
       {...pressableProps}
       accessibilityLabel={spellOutUnits(pressableProps.accessibilityLabel)}
+      // Android re-enables a view only for false, not for undefined.
+      disabled={pressableProps.disabled ?? false}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       onPress={() => {
@@ -48,7 +50,7 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
           transitionProperty: 'transform',
           transitionDuration: DURATIONS_MS.press,
         },
-        pressableProps.disabled && { opacity: 0.5 },
+        pressableProps.disabled && !pressableProps['aria-busy'] && { opacity: 0.5 },
       ]}
     />
   );

@@ -1,5 +1,5 @@
 import type { RefObject } from 'react';
-import { AccessibilityInfo, type HostInstance, Keyboard } from 'react-native';
+import { AccessibilityInfo, type HostInstance, Keyboard, Platform } from 'react-native';
 
 export type FocusTarget = RefObject<HostInstance | null>;
 
@@ -23,7 +23,11 @@ export function moveScreenReaderFocus(target: FocusTarget): void {
 /** Returns a function that ends the registration. */
 export function registerFocusedField(onCommit: () => void): () => void {
   commitField = onCommit;
+  // Android's back button hides the keyboard without blurring the field.
+  const hideListener =
+    Platform.OS === 'android' ? Keyboard.addListener('keyboardDidHide', commitFocusedField) : null;
   return () => {
+    hideListener?.remove();
     if (commitField === onCommit) commitField = null;
   };
 }

@@ -93,7 +93,11 @@ export function SheetHost({ children }: { children: ReactNode }) {
         {children}
       </View>
       {sheet && (
-        <View key={sheet.key} style={[StyleSheet.absoluteFill, sheet.isClosing && styles.closing]}>
+        <View
+          key={sheet.key}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, sheet.isClosing && styles.closing]}
+        >
           <SheetControlsContext value={{ isClosing: sheet.isClosing, closeSheet }}>
             {sheet.element}
           </SheetControlsContext>

@@ -6,7 +6,7 @@ import { estimateWidthInEm, TEXT_VARIANTS } from '../../theme/typography';
 
 export const TABLE_PADDING = SPACING.sm;
 export const COLUMN_GAP = 6;
-const MIN_FONT_SIZE = 11.5;
+const MIN_FONT_SIZE = 11;
 
 export interface TableColumn {
   title: string;
@@ -46,8 +46,11 @@ function getMaxWidthInEm(texts: string[]): number {
 }
 
 /** The grid that fits every figure on one line, or null if the rows have to be stacked. */
-export function useGridLayout({ labelTitle, columns, rows }: TableContent): GridLayout | null {
-  const { contentWidth, fontScale } = useLayout();
+export function useGridLayout(
+  { labelTitle, columns, rows }: TableContent,
+  tableWidth: number,
+): GridLayout | null {
+  const { fontScale } = useLayout();
   const labelEm = getMaxWidthInEm([labelTitle, ...rows.map(({ label }) => label)]);
   const columnFlexes = columns.map(({ title, marker }, index) =>
     getMaxWidthInEm([marker ? '' : title, ...rows.map(({ cells }) => cells[index]?.text ?? '')]),
@@ -55,7 +58,7 @@ export function useGridLayout({ labelTitle, columns, rows }: TableContent): Grid
 
   let totalEm = labelEm;
   for (const columnEm of columnFlexes) totalEm += columnEm;
-  const textWidth = contentWidth - 2 * (TABLE_PADDING + 1) - COLUMN_GAP * columns.length;
+  const textWidth = tableWidth - 2 * (TABLE_PADDING + 1) - COLUMN_GAP * columns.length;
   const fontSize = Math.min(TEXT_VARIANTS.small.fontSize, textWidth / totalEm / fontScale);
 
   if (fontSize < MIN_FONT_SIZE) return null;

@@ -10,6 +10,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useLayout } from '../../hooks/useLayout';
 import { logError } from '../../lib/logError';
 import { useChat, useModel } from '../../state/AppContext';
 import { Composer } from './Composer';
@@ -42,11 +43,13 @@ function ClearChatButton() {
 }
 
 function EmptyThread({ hasModel }: { hasModel: boolean }) {
+  const { isCompact } = useLayout();
   return (
     // The screen's KeyboardAvoidingView has made room for the keyboard already.
     <ScreenScrollView enabled={false}>
       <ModelNotice />
       <EmptyState
+        hasCompanion={hasModel || !isCompact}
         mood={hasModel ? 'idle' : 'sleeping'}
         title={hasModel ? 'What’s on your mind?' : 'Quick answers'}
         message={

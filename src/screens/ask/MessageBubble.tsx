@@ -29,7 +29,7 @@ function AssistantBubble({ avatar, children }: { avatar: ReactNode; children: Re
   const styles = useStyles();
   return (
     <Row gap="xxs" style={styles.assistantRow}>
-      {!useLayout().isCompact && <View aria-hidden>{avatar}</View>}
+      {avatar && <View aria-hidden>{avatar}</View>}
       <Card style={styles.assistantBubble}>{children}</Card>
     </Row>
   );
@@ -37,6 +37,7 @@ function AssistantBubble({ avatar, children }: { avatar: ReactNode; children: Re
 
 export const MessageBubble = memo(function MessageBubble({ message }: { message: ChatMessage }) {
   const styles = useStyles();
+  const { isCompact } = useLayout();
   const { role, text, scenarioInputs, answerSource } = message;
 
   if (role === 'user') {
@@ -49,7 +50,7 @@ export const MessageBubble = memo(function MessageBubble({ message }: { message:
     );
   }
   return (
-    <AssistantBubble avatar={<CompanionDrawing mood="idle" size={AVATAR_SIZE} />}>
+    <AssistantBubble avatar={!isCompact && <CompanionDrawing mood="idle" size={AVATAR_SIZE} />}>
       {answerSource && (
         <Caption weight="semibold" color="primary">
           {SOURCE_LABELS[answerSource]}

@@ -25,7 +25,7 @@ const INPUTS = {
 } as const satisfies Record<string, { name: NumericInputName; label: string }>;
 type InputKind = keyof typeof INPUTS;
 
-const INFLATION_LABEL = 'Show in today’s ₹';
+const INFLATION_LABEL = "Show in today's ₹";
 
 function useEditHandlers(name: NumericInputName) {
   const { editInput, settleEdit } = useStores().calculator.getState();
@@ -115,22 +115,16 @@ export const InputsCard = memo(function InputsCard() {
       <FieldWithSlider kind="years" />
       {mode === 'goal' && <FieldWithoutSlider kind="existingSavings" />}
       <Divider />
-      <View style={styles.switch}>
-        <SwitchRow
-          accessibilityLabel={INFLATION_LABEL}
-          isOn={inflationOn}
-          onChange={setInflationOn}
-        >
-          <AppText color="secondaryText">{INFLATION_LABEL}</AppText>
-        </SwitchRow>
-      </View>
+
+      <SwitchRow accessibilityLabel={INFLATION_LABEL} isOn={inflationOn} onChange={setInflationOn}>
+        <AppText color="secondaryText">{INFLATION_LABEL}</AppText>
+      </SwitchRow>
       {inflationOn && <FieldWithoutSlider kind="inflationPct" />}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: SPACING.sm, paddingBottom: 0 },
+  card: { gap: 0, paddingTop: 10, paddingBottom: 0 },
   fieldWithoutSlider: { paddingBottom: SPACING.sm },
-  switch: { paddingVertical: 2 },
 });

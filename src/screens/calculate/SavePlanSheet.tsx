@@ -22,7 +22,7 @@ function listUnusedNames(plans: { name: string }[]): string[] {
 export function SavePlanSheet() {
   const navigation = useNavigation();
   const { closeSheet } = useSheetControls();
-  const { plans } = useStores();
+  const { plans, calculator } = useStores();
   const inputs = useCalculator((state) => state.inputs);
   const addPlan = usePlans((state) => state.addRow);
   const [suggestedNames] = useState(() => listUnusedNames(plans.getState().rows));
@@ -32,6 +32,7 @@ export function SavePlanSheet() {
       closeSheet(() => navigation.navigate('Paywall', { reason: 'savedPlans' }));
       return;
     }
+    calculator.getState().closePlan();
     closeSheet();
     showSuccessToast(`Saved “${name}”`);
   }

@@ -8,6 +8,7 @@ import { Screen, ScreenScrollView } from '../../components/shared/Screen';
 import { TextWithAmounts } from '../../components/shared/TextWithAmounts';
 import { TableBody, TableHeader } from '../../components/table/Table';
 import { useGridLayout } from '../../components/table/tableLayout';
+import { useLayout } from '../../hooks/useLayout';
 import { describeComparison } from '../../lib/format/comparison';
 import { ESTIMATES_NOTE } from '../../lib/format/plan';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -28,7 +29,7 @@ export function CompareScreen({ route }: StackScreenProps<'Compare'>) {
     })),
     rows: createComparisonRows(plans),
   };
-  const grid = useGridLayout(content);
+  const grid = useGridLayout(content, useLayout().contentWidth);
 
   return (
     <Screen header={<StackHeader title="Compare" />}>

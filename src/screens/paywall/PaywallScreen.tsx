@@ -45,13 +45,10 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
 
   // With large text the actions are too tall to stay fixed below the benefits.
   return (
-    <Screen
-      header={<IconButton label="Close" icon="close" onPress={goBack} style={styles.closeButton} />}
-      footer={!isStacked && <PurchaseActions />}
-    >
+    <Screen footer={!isStacked && <PurchaseActions />}>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <Column gap="xxs" style={styles.introduction}>
-          <Companion mood={isPro ? 'celebrating' : 'excited'} size={isCompact ? 64 : 104} />
+          <Companion mood={isPro ? 'celebrating' : 'excited'} size={isCompact ? 64 : 128} />
           <Heading variant="screenTitle" align="center">
             {isPro ? 'You’re Pro!' : 'Boond Pro'}
           </Heading>
@@ -66,12 +63,19 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
         </ListCard>
         {isStacked && <PurchaseActions />}
       </ScreenScrollView>
+      <IconButton
+        variant="secondary"
+        label="Close"
+        icon="close"
+        onPress={goBack}
+        style={styles.closeButton}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  closeButton: { alignSelf: 'flex-end', marginRight: -SPACING.xs },
-  content: { paddingTop: SPACING.xs, paddingBottom: 0 },
+  closeButton: { position: 'absolute', top: SPACING.xs, right: SPACING.md },
+  content: { paddingBottom: SPACING.sm },
   introduction: { alignItems: 'center', marginVertical: SPACING.xs },
 });

@@ -13,13 +13,14 @@ import { useOpenInCalculator } from '../../hooks/useOpenInCalculator';
 import { getPlanDeposits } from '../../lib/calculations/projection';
 import { formatDate } from '../../lib/format/dates';
 import { MODE_LABELS } from '../../lib/format/plan';
-import { formatCount } from '../../lib/format/quantities';
 import { formatRupeesShort } from '../../lib/format/rupees';
 import { useStores } from '../../state/AppContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import type { SavedPlan } from '../../types/models';
 import { PlanOptionsSheet } from './PlanOptionsSheet';
+
+const TRAILING_WIDTH = 36;
 
 function describePlan(plan: SavedPlan): string {
   const { name, mode, finalValue, updatedAt } = plan;
@@ -33,7 +34,7 @@ function PlanSummary({ plan }: { plan: SavedPlan }) {
     <InfoRow
       icon={MODE_ICONS[plan.mode]}
       title={plan.name}
-      subtitle={`${MODE_LABELS[plan.mode]} · ${deposit} · ${formatCount(plan.years, 'yr')}`}
+      subtitle={`${MODE_LABELS[plan.mode]} · ${deposit} · ${plan.years}y`}
       trailing={
         <RowFigure
           value={formatRupeesShort(plan.finalValue)}
@@ -94,6 +95,7 @@ export const PlanRow = memo(function PlanRow({ plan }: { plan: SavedPlan }) {
         <Touchable
           accessibilityLabel={`Options for ${plan.name}`}
           onPress={() => openSheet(<PlanOptionsSheet plan={plan} />)}
+          hitSlop={{ left: MIN_TOUCH_SIZE - TRAILING_WIDTH }}
           style={styles.trailing}
         >
           <Icon name="ellipsis-vertical" size={18} color="captionText" />
@@ -140,7 +142,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   selectedCard: { borderColor: colors.primary },
   content: { flex: 1, paddingLeft: SPACING.sm, paddingVertical: 2 },
-  trailing: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  trailing: { width: TRAILING_WIDTH, alignItems: 'center', justifyContent: 'center' },
   deleteButton: {
     flex: 1,
     width: 72,

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeBillingResult, PENDING_NOTICE } from '../../components/shared/billingNotices';
 import { Divider, SummaryCard } from '../../components/shared/Card';
 import { ActionRow } from '../../components/shared/ListRow';
 import { showErrorToast, showToast } from '../../components/shared/toast';
 import { usePurchase, useSetting } from '../../state/AppContext';
 import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeContext';
 
 export function ProCard() {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const isPro = useSetting('isPro');
   const { activeRequest, isPaymentPending, runRequest } = usePurchase();
 
@@ -37,7 +35,7 @@ export function ProCard() {
       <ActionRow
         icon="refresh"
         title="Restore purchases"
-        trailing={activeRequest === 'restore' && <ActivityIndicator color={colors.primary} />}
+        subtitle={activeRequest === 'restore' ? 'Checking with the store…' : undefined}
         onPress={restorePurchases}
       />
     </SummaryCard>

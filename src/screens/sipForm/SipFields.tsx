@@ -19,7 +19,7 @@ const TEXT_FIELDS = [
 type TextFieldName = (typeof TEXT_FIELDS)[number];
 
 const FIELD_PROPS: Record<TextFieldName, TextFieldProps> = {
-  name: { label: 'Name', placeholder: 'Retirement, Tax saver…' },
+  name: { label: 'Name', placeholder: 'What is it for?' },
   fundName: { label: 'Fund name (optional)', autoCapitalize: 'words', autoCorrect: false },
   monthlyAmount: {
     label: 'Monthly amount',

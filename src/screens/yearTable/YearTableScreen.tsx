@@ -6,6 +6,7 @@ import { Screen, useContentStyle } from '../../components/shared/Screen';
 import { TableBody, TableHeader } from '../../components/table/Table';
 import { useGridLayout } from '../../components/table/tableLayout';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useLayout } from '../../hooks/useLayout';
 import { describePlanInputs, ESTIMATES_NOTE } from '../../lib/format/plan';
 import { formatYearTableCsv } from '../../lib/format/yearTableCsv';
 import { useCalculator, useServices } from '../../state/AppContext';
@@ -13,12 +14,15 @@ import { getProjection } from '../../state/calculatorStore';
 import { SPACING } from '../../theme/metrics';
 import { createYearTable } from './yearTableContent';
 
+/** The table extends into the screen margin so that five columns fit on a phone. */
+const TABLE_OVERHANG = SPACING.xs;
+
 export function YearTableScreen() {
   const { files } = useServices();
   const contentStyle = useContentStyle();
   const inputs = useCalculator((state) => state.inputs);
   const content = createYearTable(inputs);
-  const grid = useGridLayout(content);
+  const grid = useGridLayout(content, useLayout().contentWidth + 2 * TABLE_OVERHANG);
 
   const [exportCsv] = useAsyncAction(
     () =>
@@ -47,12 +51,14 @@ export function YearTableScreen() {
             }
           />
           {grid && description}
-          <TableHeader content={content} grid={grid} />
+          <View style={styles.table}>
+            <TableHeader content={content} grid={grid} />
+          </View>
         </>
       }
     >
       <ScrollView bounces={false} contentContainerStyle={[contentStyle, styles.rows]}>
-        <View>
+        <View style={styles.table}>
           {!grid && description}
           <TableBody content={content} grid={grid} />
         </View>
@@ -64,5 +70,6 @@ export function YearTableScreen() {
 
 const styles = StyleSheet.create({
   description: { marginBottom: SPACING.sm },
+  table: { marginHorizontal: -TABLE_OVERHANG },
   rows: { paddingTop: 0 },
 });

@@ -9,8 +9,6 @@ import { useOpenSheet } from '../../../components/sheets/SheetHost';
 import { useLayout } from '../../../hooks/useLayout';
 import { describeResult } from '../../../lib/format/result';
 import { useCalculator } from '../../../state/AppContext';
-import { getProjection } from '../../../state/calculatorStore';
-
 import { SPACING } from '../../../theme/metrics';
 import { CAPPED_FONT_SCALE, TEXT_VARIANTS } from '../../../theme/typography';
 import { MethodSheet } from '../MethodSheet';

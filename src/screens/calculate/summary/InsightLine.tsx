@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { AppText } from '../../../components/shared/AppText';
 import { Row } from '../../../components/shared/Flex';
 import { Icon } from '../../../components/shared/Icon';
+import { TextWithAmounts } from '../../../components/shared/TextWithAmounts';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLayout } from '../../../hooks/useLayout';
 import { describeMilestone, listInsights, MAX_INSIGHT_LENGTH } from '../../../lib/insights';
@@ -51,7 +51,7 @@ function InsightText({
   });
   useAnnouncement(isSelected ? text : null);
 
-  return <AppText variant="small">{text}</AppText>;
+  return <TextWithAmounts variant="small">{text ?? ''}</TextWithAmounts>;
 }
 
 /** Always as tall as the longest insight. */

@@ -16,7 +16,7 @@ import { useResultAnnouncement } from './useResultAnnouncement';
 /** No part of the card changes height during a drag, which would move the slider under the thumb. */
 export const ResultSummary = memo(function ResultSummary() {
   const styles = useStyles();
-  const { isCompact, isStacked } = useLayout();
+  const { isCompact } = useLayout();
   const { highlightedMilestone } = useMilestoneEffects();
   const { selection, selectNextInsight } = useInsightSelection();
   useResultAnnouncement();
@@ -27,17 +27,16 @@ export const ResultSummary = memo(function ResultSummary() {
         <Row style={styles.topRow}>
           <View style={styles.headline}>
             <Headline variant="display" />
-            {!isStacked && <HeadlineDetail />}
           </View>
           <Touchable
             accessibilityLabel="Boond, show another insight"
             onPress={selectNextInsight}
-            style={styles.companion}
+            style={[styles.companion, !isCompact && styles.largeCompanion]}
           >
             <ReactiveCompanion size={isCompact ? 72 : 104} />
           </Touchable>
         </Row>
-        {isStacked && <HeadlineDetail />}
+        <HeadlineDetail />
       </View>
       <ResultStats />
       <InsightLine selection={selection} />
@@ -46,7 +45,7 @@ export const ResultSummary = memo(function ResultSummary() {
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: SPACING.xs, paddingBottom: SPACING.sm },
+  card: { gap: SPACING.xs, paddingTop: 14, paddingBottom: SPACING.sm },
   highlightedCard: {
     borderColor: colors.milestoneAccent,
     boxShadow: `0 0 18px ${colors.milestoneAccent}44`,
@@ -54,4 +53,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   topRow: { alignItems: 'flex-start' },
   headline: { flex: 1 },
   companion: { marginVertical: -SPACING.xs, marginRight: -SPACING.xxs },
+  // Reaches down beside the detail line.
+  largeCompanion: { marginBottom: -28 },
 }));
