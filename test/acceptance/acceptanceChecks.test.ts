@@ -62,7 +62,7 @@ describe('3. Goal mode', () => {
 describe('4. Inflation toggle', () => {
   beforeEach(async () => {
     await renderApp();
-    await toggleSwitch('Show in today’s ₹');
+    await toggleSwitch("Show in today's ₹");
   });
 
   it('shows the real value at 6%', () => {
