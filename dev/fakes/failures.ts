@@ -3,15 +3,13 @@ import { type Repository, UnsupportedSchemaError } from '../../src/storage/repos
 import { SCHEMA_VERSION } from '../../src/storage/sqlite/migrations';
 import type { Scenario } from '../scenario';
 
-export class InjectedError extends Error {}
-
 /** Returns a wrapper that makes a method reject for as long as `shouldFail` returns true. */
 function createFailureGuard(shouldFail: () => boolean) {
   return function guardMethod<Parameters extends unknown[], Result>(
     method: (...parameters: Parameters) => Promise<Result>,
   ) {
     return async (...parameters: Parameters) => {
-      if (shouldFail()) throw new InjectedError(`The scenario makes ${method.name} fail`);
+      if (shouldFail()) throw new Error(`The scenario makes ${method.name} fail`);
       return method(...parameters);
     };
   };
@@ -35,7 +33,7 @@ export function createFailingRepository(repository: Repository, scenario: Scenar
     insertTrackedSip: guardWrite(repository.insertTrackedSip),
     updateTrackedSip: guardWrite(repository.updateTrackedSip),
     deleteTrackedSip: guardWrite(repository.deleteTrackedSip),
-    insertChatMessage: guardWrite(repository.insertChatMessage),
+    insertChatMessages: guardWrite(repository.insertChatMessages),
     deleteChatMessages: guardWrite(repository.deleteChatMessages),
     insertSeenMilestones: guardWrite(repository.insertSeenMilestones),
     deleteSeenMilestones: guardWrite(repository.deleteSeenMilestones),

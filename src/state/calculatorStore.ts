@@ -7,7 +7,7 @@ import type { PlanInputs, PlanMode, Preferences } from '../types/models';
 
 export type NumericInputName = Exclude<keyof PlanInputs, 'mode' | 'inflationOn'>;
 
-export interface CalculatorSnapshot {
+interface CalculatorSnapshot {
   /** Changes on every slider move and keystroke. */
   inputs: PlanInputs;
   /** `inputs` as of the last slider release or field commit. */
@@ -18,7 +18,7 @@ export interface CalculatorSnapshot {
   isTouched: boolean;
 }
 
-export interface CalculatorState extends CalculatorSnapshot {
+interface CalculatorState extends CalculatorSnapshot {
   isDragging: boolean;
   startDrag(): void;
   editInput(name: NumericInputName, value: number): void;

@@ -8,7 +8,7 @@ import type { Repository } from '../storage/repository';
 import type { PlanInputs } from '../types/models';
 import { getProjection } from './calculatorStore';
 
-export interface CelebrationState {
+interface CelebrationState {
   /** The latest milestone to celebrate, with the inputs that crossed it. */
   celebration: { milestone: Milestone; inputs: PlanInputs } | null;
   /** True from the crossing until `finishAnimation`. */

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { buildPrompt } from '../lib/assistant/buildPrompt';
 import { computeAnswer } from '../lib/assistant/computeAnswer';
-import type { AssistantContext } from '../lib/assistant/types';
+import type { AssistantContext, ComputedAnswer } from '../lib/assistant/types';
 import { isReplyValid } from '../lib/assistant/validateReply';
 import { MAX_CHAT_MESSAGE_COUNT } from '../lib/limits';
 import { logError } from '../lib/logError';
@@ -11,11 +11,17 @@ import type { ChatMessage } from '../types/models';
 
 type MessageContent = Omit<ChatMessage, 'id' | 'createdAt'>;
 
+interface ChatOptions {
+  initialMessages: ChatMessage[];
+  getUserData(): Omit<AssistantContext, 'chatMessages'>;
+  isModelAvailable(): boolean;
+}
+
 /** A thread that ends with the user's message while `isAnswering` is false offers Retry. */
-export interface ChatState {
+interface ChatState {
   messages: ChatMessage[];
   isAnswering: boolean;
-  /** Resolves once the question is stored. The answer follows. */
+  /** Resolves once the question is stored. A model's answer follows later. */
   sendQuestion(text: string): Promise<void>;
   answerLastQuestion(): Promise<void>;
   /** Drops the pending reply, if there is one. */
@@ -23,46 +29,51 @@ export interface ChatState {
   clearChat(): Promise<void>;
 }
 
-/** The calculator computes and the model only phrases. Null means that a retry may succeed. */
-async function createAnswer(
-  assistant: Assistant,
-  question: string,
-  context: AssistantContext,
-): Promise<MessageContent | null> {
-  const computedAnswer = computeAnswer(question, context);
-  const { kind, text, scenarioInputs } = computedAnswer;
-  const answer: MessageContent = {
-    role: 'assistant',
-    text,
-    scenarioInputs,
-    answerSource: 'calculator',
-  };
-  if (kind === 'clarification' || kind === 'declined') return answer;
-  if (!(await assistant.isAvailable())) return answer;
+function createCalculatorMessage({ text, scenarioInputs }: ComputedAnswer): MessageContent {
+  return { role: 'assistant', text, scenarioInputs, answerSource: 'calculator' };
+}
 
-  const prompt = buildPrompt(question, computedAnswer, context);
+/** Falls back to the calculator's own words. Null means that only a retry can give an answer. */
+async function createModelMessage(
+  assistant: Assistant,
+  prompt: string,
+  answer: ComputedAnswer,
+): Promise<MessageContent | null> {
+  const fallback = createCalculatorMessage(answer);
   const reply = await assistant.ask(prompt);
   if (reply.status === 'failed') {
-    return kind === 'unsupported' && reply.reason !== 'refused' ? null : answer;
+    const canRetry = reply.reason !== 'refused' && reply.reason !== 'unavailable';
+    return answer.kind === 'unsupported' && canRetry ? null : fallback;
   }
-  if (!isReplyValid(reply.text, prompt)) return answer;
-  return { ...answer, text: reply.text.trim(), answerSource: 'model' };
+  if (!isReplyValid(reply.text, prompt)) return fallback;
+  return { ...fallback, text: reply.text.trim(), answerSource: 'model' };
 }
 
 export function createChatStore(
   { repository, assistant, createId }: Services,
-  initialMessages: ChatMessage[],
-  getUserData: () => Omit<AssistantContext, 'chatMessages'>,
+  options: ChatOptions,
 ) {
   let cancellationCount = 0;
 
+  function shouldAskModel({ kind }: ComputedAnswer): boolean {
+    return options.isModelAvailable() && (kind === 'computed' || kind === 'unsupported');
+  }
+
+  async function createAnswerMessage(question: string, chatMessages: ChatMessage[]) {
+    const context = { ...options.getUserData(), chatMessages };
+    const answer = computeAnswer(question, context);
+    if (!shouldAskModel(answer)) return createCalculatorMessage(answer);
+    return createModelMessage(assistant, buildPrompt(question, answer, context), answer);
+  }
+
   return createStore<ChatState>((set, get) => {
-    async function appendMessage(content: MessageContent) {
-      const message = { ...content, id: createId(), createdAt: new Date().toISOString() };
-      await repository.insertChatMessage(message);
+    async function appendMessages(...contents: MessageContent[]) {
+      const createdAt = new Date().toISOString();
+      const messages = contents.map((content) => ({ ...content, id: createId(), createdAt }));
+      await repository.insertChatMessages(messages);
       set({
-        messages: [...get().messages, message].slice(-MAX_CHAT_MESSAGE_COUNT),
-        isAnswering: content.role === 'user',
+        messages: [...get().messages, ...messages].slice(-MAX_CHAT_MESSAGE_COUNT),
+        isAnswering: messages.at(-1)?.role === 'user',
       });
     }
 
@@ -74,9 +85,8 @@ export function createChatStore(
 
       set({ isAnswering: true });
       try {
-        const context = { ...getUserData(), chatMessages: get().messages.slice(0, -1) };
-        const answer = await createAnswer(assistant, question.text, context);
-        if (answer && !isCancelled()) await appendMessage(answer);
+        const message = await createAnswerMessage(question.text, get().messages.slice(0, -1));
+        if (message && !isCancelled()) await appendMessages(message);
       } catch (error) {
         logError(error);
       }
@@ -84,12 +94,21 @@ export function createChatStore(
     }
 
     return {
-      messages: initialMessages,
+      messages: options.initialMessages,
       isAnswering: false,
 
       async sendQuestion(text) {
-        await appendMessage({ role: 'user', text, scenarioInputs: null, answerSource: null });
-        void requestAnswer();
+        const question = { role: 'user', text, scenarioInputs: null, answerSource: null } as const;
+        const answer = computeAnswer(text, {
+          ...options.getUserData(),
+          chatMessages: get().messages,
+        });
+        if (shouldAskModel(answer)) {
+          await appendMessages(question);
+          void requestAnswer();
+        } else {
+          await appendMessages(question, createCalculatorMessage(answer));
+        }
       },
 
       async answerLastQuestion() {

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import type { Assistant, AssistantAvailability } from '../services/assistant';
 
 /** The state of the phone's language model. */
-export interface ModelState {
+interface ModelState {
   /** Null until the first check has answered. */
   availability: AssistantAvailability | null;
   isOptedIn: boolean;
@@ -19,7 +19,8 @@ export function createModelStore(assistant: Assistant) {
 
     async refreshModel() {
       set({ isOptedIn: await assistant.isOptedIn() });
-      set({ availability: await assistant.getAvailability() });
+      const isAvailable = await assistant.isAvailable();
+      set({ availability: isAvailable ? 'available' : await assistant.getAvailability() });
     },
 
     async setOptedIn(isOptedIn) {

@@ -5,7 +5,7 @@ import type { SettingsStore } from './settingsStore';
 export type BillingRequest = 'buy' | 'restore';
 export type BillingResult = PurchaseResult | RestoreResult;
 
-export interface PurchaseState {
+interface PurchaseState {
   activeRequest: BillingRequest | null;
   isPaymentPending: boolean;
   applyEntitlement(entitlement: Entitlement): Promise<void>;

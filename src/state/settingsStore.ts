@@ -5,7 +5,7 @@ import type { Preferences, Settings } from '../types/models';
 
 type MirroredSettings = Omit<Settings, keyof Preferences>;
 
-export interface SettingsState {
+interface SettingsState {
   settings: Settings;
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
   /** Takes preferences that are already stored, after a restore or "Delete all data". */

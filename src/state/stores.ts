@@ -47,12 +47,17 @@ function createStores(services: Services, data: StoredData) {
     deleteRow: repository.deleteTrackedSip,
   });
 
-  const chat = createChatStore(services, data.chatMessages, () => ({
-    currentInputs: calculator.getState().inputs,
-    savedPlans: plans.getState().rows,
-    trackedSips: sips.getState().rows,
-    currentDate: clock.getState().currentDate,
-  }));
+  const model = createModelStore(services.assistant);
+  const chat = createChatStore(services, {
+    initialMessages: data.chatMessages,
+    isModelAvailable: () => model.getState().availability === 'available',
+    getUserData: () => ({
+      currentInputs: calculator.getState().inputs,
+      savedPlans: plans.getState().rows,
+      trackedSips: sips.getState().rows,
+      currentDate: clock.getState().currentDate,
+    }),
+  });
 
   return {
     clock,
@@ -62,7 +67,7 @@ function createStores(services: Services, data: StoredData) {
     plans,
     sips,
     chat,
-    model: createModelStore(services.assistant),
+    model,
     purchase: createPurchaseStore(services.billing, settings),
     tracking: createTrackingStore(services.trackingPrompt, settings),
   };

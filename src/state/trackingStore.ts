@@ -3,7 +3,7 @@ import type { TrackingPrompt } from '../services/trackingPrompt';
 import type { TrackingStatus } from '../types/models';
 import type { SettingsStore } from './settingsStore';
 
-export interface TrackingState {
+interface TrackingState {
   isRequesting: boolean;
   /** Copies the system's status to Settings. The user can change it outside the app. */
   refreshStatus(): Promise<void>;

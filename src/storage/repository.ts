@@ -40,7 +40,7 @@ export interface Repository {
   deleteTrackedSip(id: string): Promise<void>;
 
   /** Also deletes all but the last `MAX_CHAT_MESSAGE_COUNT` messages. */
-  insertChatMessage(message: ChatMessage): Promise<void>;
+  insertChatMessages(messages: ChatMessage[]): Promise<void>;
   deleteChatMessages(): Promise<void>;
 
   /** Returns those of `keys` that were not stored yet. */

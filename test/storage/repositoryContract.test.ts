@@ -99,7 +99,7 @@ describe.each([
   it('stores the scenario of an answer', async () => {
     const answer = createChatMessage({ scenarioInputs: createPlanInputs({ inflationOn: true }) });
 
-    await repository.insertChatMessage(answer);
+    await repository.insertChatMessages([answer]);
 
     expect(await readStored('chatMessages')).toEqual([answer]);
   });
@@ -107,13 +107,14 @@ describe.each([
   it('keeps the last 100 chat messages in order', async () => {
     const messages = Array.from({ length: 103 }, () => createChatMessage());
 
-    await Promise.all(messages.map(repository.insertChatMessage));
+    await repository.insertChatMessages(messages.slice(0, 99));
+    await repository.insertChatMessages(messages.slice(99));
 
     expect(await readStored('chatMessages')).toEqual(messages.slice(3));
   });
 
   it('deletes the chat', async () => {
-    await repository.insertChatMessage(createChatMessage());
+    await repository.insertChatMessages([createChatMessage()]);
 
     await repository.deleteChatMessages();
 
@@ -167,7 +168,7 @@ describe.each([
     beforeEach(async () => {
       await repository.insertSavedPlan(createSavedPlan(), Infinity);
       await repository.insertTrackedSip(createTrackedSip(), Infinity);
-      await repository.insertChatMessage(createChatMessage());
+      await repository.insertChatMessages([createChatMessage()]);
       await repository.updateSettings({ ...mirroredSettings, defaultYears: 25 });
       await repository.deleteAllData();
     });

@@ -51,8 +51,8 @@ export function createInMemoryRepository(initialData: Partial<StoredData> = {}):
     insertTrackedSip: (sip, maxCount) => insertRow('trackedSips', sip, maxCount),
     updateTrackedSip: (sip) => updateRow('trackedSips', sip),
     deleteTrackedSip: (id) => deleteRow('trackedSips', id),
-    async insertChatMessage(message) {
-      const chatMessages = [...data.chatMessages, message].slice(-MAX_CHAT_MESSAGE_COUNT);
+    async insertChatMessages(messages) {
+      const chatMessages = [...data.chatMessages, ...messages].slice(-MAX_CHAT_MESSAGE_COUNT);
       data = { ...data, chatMessages };
     },
     async deleteChatMessages() {

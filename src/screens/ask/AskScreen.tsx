@@ -15,6 +15,7 @@ import { logError } from '../../lib/logError';
 import { useChat, useModel } from '../../state/AppContext';
 import { Composer } from './Composer';
 import { ModelNotice } from './ModelNotice';
+import { SuggestedPrompts } from './SuggestedPrompts';
 import { Thread } from './Thread';
 
 function ClearChatButton() {
@@ -88,6 +89,7 @@ export function AskScreen() {
         ) : (
           <EmptyThread hasModel={availability === null || availability === 'available'} />
         )}
+        <SuggestedPrompts />
         <Composer />
       </Screen>
     </KeyboardAvoidingView>

@@ -4,14 +4,13 @@ import { useInputTheme } from '../../components/fields/useInputTheme';
 import { Caption } from '../../components/shared/AppText';
 import { IconButton } from '../../components/shared/Button';
 import { Column, Row } from '../../components/shared/Flex';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLayout } from '../../hooks/useLayout';
 import { MAX_QUESTION_LENGTH } from '../../lib/assistant/buildPrompt';
-import { useChat, useStores } from '../../state/AppContext';
+import { useChat } from '../../state/AppContext';
 import { SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { FONT_FAMILIES } from '../../theme/typography';
-import { SuggestedPrompts } from './SuggestedPrompts';
+import { useSendQuestion } from './useSendQuestion';
 
 const COUNTER_THRESHOLD = MAX_QUESTION_LENGTH - 50;
 
@@ -19,51 +18,45 @@ export function Composer() {
   const styles = useStyles();
   const inputTheme = useInputTheme();
   const { sideMargin, isStacked } = useLayout();
-  const { chat } = useStores();
   const isAnswering = useChat((state) => state.isAnswering);
   const [text, setText] = useState('');
   const typedQuestion = text.trim();
 
-  const [sendQuestion] = useAsyncAction(async (question: string) => {
-    if (question === '' || chat.getState().isAnswering) return;
-    await chat.getState().sendQuestion(question);
-    // The box keeps its text until the question is stored, and keeps anything typed since.
-    setText((currentText) => (currentText.trim() === question ? '' : currentText));
-  }, 'Couldn’t send your question. Please try again.');
+  // Anything typed since the question was sent stays in the box.
+  const sendQuestion = useSendQuestion((question) =>
+    setText((currentText) => (currentText.trim() === question ? '' : currentText)),
+  );
 
   return (
-    <Column gap="xs" style={styles.composer}>
-      <SuggestedPrompts onSelect={sendQuestion} />
-      <Column gap="xxs" style={{ marginHorizontal: sideMargin }}>
-        <Row gap="xs" style={styles.box}>
-          <TextInput
-            {...inputTheme}
-            multiline
-            accessibilityLabel="Your question"
-            placeholder={isStacked ? 'Ask Boond' : 'Ask about your plans'}
-            maxLength={MAX_QUESTION_LENGTH}
-            returnKeyType="send"
-            submitBehavior="submit"
-            value={text}
-            onChangeText={setText}
-            onSubmitEditing={() => sendQuestion(typedQuestion)}
-            style={styles.input}
-          />
-          <IconButton
-            variant="primary"
-            label="Send"
-            icon="arrow-up"
-            isDisabled={typedQuestion === '' || isAnswering}
-            onPress={() => sendQuestion(typedQuestion)}
-            style={styles.sendButton}
-          />
-        </Row>
-        {text.length >= COUNTER_THRESHOLD && (
-          <Caption isFigure align="right">
-            {text.length} of {MAX_QUESTION_LENGTH} characters
-          </Caption>
-        )}
-      </Column>
+    <Column gap="xxs" style={[styles.composer, { marginHorizontal: sideMargin }]}>
+      <Row gap="xs" style={styles.box}>
+        <TextInput
+          {...inputTheme}
+          multiline
+          accessibilityLabel="Your question"
+          placeholder={isStacked ? 'Ask Boond' : 'Ask about your plans'}
+          maxLength={MAX_QUESTION_LENGTH}
+          returnKeyType="send"
+          submitBehavior="submit"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={() => sendQuestion(typedQuestion)}
+          style={styles.input}
+        />
+        <IconButton
+          variant="primary"
+          label="Send"
+          icon="arrow-up"
+          isDisabled={typedQuestion === '' || isAnswering}
+          onPress={() => sendQuestion(typedQuestion)}
+          style={styles.sendButton}
+        />
+      </Row>
+      {text.length >= COUNTER_THRESHOLD && (
+        <Caption isFigure align="right">
+          {text.length} of {MAX_QUESTION_LENGTH} characters
+        </Caption>
+      )}
     </Column>
   );
 }

@@ -1,11 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Companion } from '../../components/companion/Companion';
-import { CompanionDrawing } from '../../components/companion/CompanionDrawing';
 import { AppText, Caption } from '../../components/shared/AppText';
 import { Button } from '../../components/shared/Button';
 import { Card } from '../../components/shared/Card';
-import { Row } from '../../components/shared/Flex';
 import { TextWithAmounts } from '../../components/shared/TextWithAmounts';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
@@ -25,14 +23,9 @@ const SOURCE_LABELS: Record<AnswerSource, string> = {
   model: 'Worded by this phone’s AI model',
 };
 
-function AssistantBubble({ avatar, children }: { avatar: ReactNode; children: ReactNode }) {
+function AssistantBubble({ isIndented, children }: { isIndented: boolean; children: ReactNode }) {
   const styles = useStyles();
-  return (
-    <Row gap="xxs" style={styles.assistantRow}>
-      {avatar && <View aria-hidden>{avatar}</View>}
-      <Card style={styles.assistantBubble}>{children}</Card>
-    </Row>
-  );
+  return <Card style={[styles.assistantBubble, isIndented && styles.indented]}>{children}</Card>;
 }
 
 export const MessageBubble = memo(function MessageBubble({ message }: { message: ChatMessage }) {
@@ -50,7 +43,7 @@ export const MessageBubble = memo(function MessageBubble({ message }: { message:
     );
   }
   return (
-    <AssistantBubble avatar={!isCompact && <CompanionDrawing mood="idle" size={AVATAR_SIZE} />}>
+    <AssistantBubble isIndented={!isCompact}>
       {answerSource && (
         <Caption weight="semibold" color="primary">
           {SOURCE_LABELS[answerSource]}
@@ -63,26 +56,32 @@ export const MessageBubble = memo(function MessageBubble({ message }: { message:
   );
 });
 
-/** Follows a question that has no answer yet: the companion thinking, or Retry. */
-export function PendingAnswer() {
+/** Ends the thread with the companion, and with its thinking or Retry if an answer is missing. */
+export function ThreadEnd() {
+  const styles = useStyles();
+  const { isCompact } = useLayout();
   const isUnanswered = useChat((state) => state.messages.at(-1)?.role === 'user');
   const isAnswering = useChat((state) => state.isAnswering);
   const answerLastQuestion = useChat((state) => state.answerLastQuestion);
-  useAnnouncement(isUnanswered && !isAnswering ? FAILURE_MESSAGE : null);
-  if (!isUnanswered) return null;
+  const hasFailed = isUnanswered && !isAnswering;
+  useAnnouncement(hasFailed ? FAILURE_MESSAGE : null);
 
-  if (isAnswering) {
-    return (
-      <AssistantBubble avatar={<Companion mood="thinking" size={AVATAR_SIZE} />}>
-        <AppText color="secondaryText">Thinking…</AppText>
-      </AssistantBubble>
-    );
-  }
   return (
-    <AssistantBubble avatar={<Companion mood="sleeping" size={AVATAR_SIZE} />}>
-      <AppText color="secondaryText">{FAILURE_MESSAGE}</AppText>
-      <Button variant="secondary" icon="refresh" label="Retry" onPress={answerLastQuestion} />
-    </AssistantBubble>
+    <View style={!isUnanswered && styles.besideLastAnswer}>
+      {isUnanswered && (
+        <AssistantBubble isIndented>
+          <AppText color="secondaryText">{hasFailed ? FAILURE_MESSAGE : 'Thinking…'}</AppText>
+          {hasFailed && (
+            <Button variant="secondary" icon="refresh" label="Retry" onPress={answerLastQuestion} />
+          )}
+        </AssistantBubble>
+      )}
+      {(isUnanswered || !isCompact) && (
+        <View style={styles.avatar}>
+          <Companion mood={isUnanswered ? 'thinking' : 'idle'} size={AVATAR_SIZE} />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -96,9 +95,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: TAIL_RADIUS,
     backgroundColor: colors.primary,
   },
-  assistantRow: { alignItems: 'flex-end' },
+  indented: { marginLeft: AVATAR_SIZE + SPACING.xxs },
+  // Cancels the list's gap.
+  besideLastAnswer: { marginTop: -SPACING.sm, marginBottom: SPACING.sm },
+  avatar: { position: 'absolute', bottom: 0 },
   assistantBubble: {
-    flexShrink: 1,
+    alignSelf: 'flex-start',
     gap: SPACING.xs,
     padding: 14,
     borderBottomLeftRadius: TAIL_RADIUS,

@@ -5,8 +5,10 @@ import { useLayout } from '../../hooks/useLayout';
 import { getSuggestedPrompts } from '../../lib/assistant/suggestedPrompts';
 import { useCalculator, usePlans, useSips } from '../../state/AppContext';
 import { SPACING } from '../../theme/metrics';
+import { useSendQuestion } from './useSendQuestion';
 
-export function SuggestedPrompts({ onSelect }: { onSelect(prompt: string): void }) {
+export function SuggestedPrompts() {
+  const sendQuestion = useSendQuestion();
   const { sideMargin } = useLayout();
   const currentInputs = useCalculator((state) => state.settledInputs);
   const savedPlans = usePlans((state) => state.rows);
@@ -25,12 +27,12 @@ export function SuggestedPrompts({ onSelect }: { onSelect(prompt: string): void 
       contentContainerStyle={{ gap: SPACING.xs, paddingHorizontal: sideMargin }}
     >
       {prompts.map((prompt) => (
-        <Chip key={prompt} label={prompt} onPress={() => onSelect(prompt)} />
+        <Chip key={prompt} label={prompt} onPress={() => sendQuestion(prompt)} />
       ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginTop: SPACING.xs },
 });

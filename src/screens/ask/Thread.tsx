@@ -5,7 +5,7 @@ import { announceMessage } from '../../hooks/useAnnouncement';
 import { useChat, useStores } from '../../state/AppContext';
 import { SPACING } from '../../theme/metrics';
 import type { ChatMessage } from '../../types/models';
-import { MessageBubble, PendingAnswer } from './MessageBubble';
+import { MessageBubble, ThreadEnd } from './MessageBubble';
 import { ModelNotice } from './ModelNotice';
 
 function renderMessage({ item }: { item: ChatMessage }) {
@@ -37,9 +37,9 @@ export function Thread() {
       data={newestFirst}
       renderItem={renderMessage}
       initialNumToRender={6}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={PendingAnswer}
+      ListHeaderComponent={ThreadEnd}
       ListFooterComponent={ModelNotice}
       contentContainerStyle={[useContentStyle(), styles.content]}
     />

@@ -59,8 +59,8 @@ export async function deleteRow<Row>(database: Database, table: Table<Row>, id: 
   await database.runAsync(`DELETE FROM ${table.name} WHERE id = ?`, [id]);
 }
 
-export async function insertChatMessage(database: Database, message: ChatMessage) {
-  await upsertRows(database, CHAT_MESSAGE_TABLE, [message]);
+export async function insertChatMessages(database: Database, messages: ChatMessage[]) {
+  await upsertRows(database, CHAT_MESSAGE_TABLE, messages);
   await database.runAsync(
     'DELETE FROM ChatMessage WHERE sequence <= (SELECT MAX(sequence) FROM ChatMessage) - ?',
     [MAX_CHAT_MESSAGE_COUNT],

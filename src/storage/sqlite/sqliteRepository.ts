@@ -51,7 +51,7 @@ export function createSqliteRepository(file: DatabaseFile): Repository {
     updateTrackedSip: (sip) => runQuery((db) => queries.updateRow(db, TRACKED_SIP_TABLE, sip)),
     deleteTrackedSip: (id) => runQuery((db) => queries.deleteRow(db, TRACKED_SIP_TABLE, id)),
 
-    insertChatMessage: (message) => runQuery((db) => queries.insertChatMessage(db, message)),
+    insertChatMessages: (messages) => runQuery((db) => queries.insertChatMessages(db, messages)),
     deleteChatMessages: () => runQuery(queries.deleteChatMessages),
 
     insertSeenMilestones: (keys) => runQuery((db) => queries.insertSeenMilestones(db, keys)),
