@@ -1,6 +1,6 @@
 import { FREE_CAPS } from './limits';
 
-export interface Usage {
+interface Usage {
   savedPlanCount: number;
   trackedSipCount: number;
 }

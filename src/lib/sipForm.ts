@@ -26,7 +26,7 @@ export type SipNumberField = keyof typeof SIP_FIELD_LIMITS;
 export type SipField = SipNumberField | 'name' | 'fundName' | 'startDate' | 'currentValue';
 
 /** The text of each field. */
-export type SipFormValues = Record<SipField, string>;
+type SipFormValues = Record<SipField, string>;
 export type SipFormMessages = Partial<Record<SipField, string | null>>;
 
 export function createBlankSipForm(

@@ -15,7 +15,7 @@ import { recordPressedControl } from './focus';
 const AnimatedPressable = createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   accessibilityLabel: string;
   onPress(): void;
   style?: StyleProp<ViewStyle>;

@@ -19,7 +19,7 @@ export interface TextFile {
 }
 
 /** `message` is shown to the user. */
-export type BackupReadResult =
+type BackupReadResult =
   { status: 'valid'; backup: BackupData } | { status: 'invalid'; message: string };
 
 const headerSchema = v.object({

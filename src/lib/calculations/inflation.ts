@@ -2,7 +2,7 @@ import type { PlanInputs } from '../../types/models';
 import { calculateGoalMonthlyAmount } from './goal';
 import { compoundYearly } from './simulation';
 
-export interface GoalInflation {
+interface GoalInflation {
   /** What the target is worth in today's money. */
   realTarget: number;
   /** The future amount that buys what the target buys today. */

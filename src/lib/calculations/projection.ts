@@ -31,7 +31,7 @@ export interface Projection {
 }
 
 /** Every mode reduces to one deposit on the first day plus a monthly schedule. */
-export interface PlanDeposits extends DepositSchedule {
+interface PlanDeposits extends DepositSchedule {
   lumpSum: number;
 }
 

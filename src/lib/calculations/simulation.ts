@@ -19,7 +19,7 @@ export interface Balance {
   value: number;
 }
 
-export interface Simulation extends Balance {
+interface Simulation extends Balance {
   /** The balance after every twelfth month of the schedule. */
   yearEndBalances: Balance[];
 }

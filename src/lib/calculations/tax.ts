@@ -13,7 +13,7 @@ export const TAX_RULES = {
 } as const;
 
 /** In whole rupees. `longTermTax`, `shortTermTax` and `cess` add up to `totalTax`. */
-export interface TaxEstimate {
+interface TaxEstimate {
   longTermGain: number;
   shortTermGain: number;
   longTermTax: number;

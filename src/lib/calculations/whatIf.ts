@@ -17,14 +17,14 @@ interface Variation {
   inputs: PlanInputs;
 }
 
-export interface WhatIf extends Variation {
+interface WhatIf extends Variation {
   /** The final value, or the monthly amount when the current plan is a goal. */
   amount: number;
   difference: number;
   isImprovement: boolean;
 }
 
-export interface ReturnOutcome {
+interface ReturnOutcome {
   returnPct: number;
   /** The final value, or the monthly amount in Goal mode. */
   amount: number;

@@ -4,7 +4,7 @@ import { INPUT_LIMITS, LAKH } from '../limits';
 import { formatPercent, formatYears } from './quantities';
 import { formatRupees, formatRupeesLabel, formatRupeesShort } from './rupees';
 
-export interface ResultText {
+interface ResultText {
   label: string;
   headline: string;
   detail: string;

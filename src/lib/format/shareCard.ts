@@ -3,7 +3,7 @@ import { calculateProjection } from '../calculations/projection';
 import { formatPercent, formatYears } from './quantities';
 import { formatRupees, formatRupeesLabel, formatRupeesShort } from './rupees';
 
-export interface ShareCardText {
+interface ShareCardText {
   label: string;
   headline: string;
   detail: string;

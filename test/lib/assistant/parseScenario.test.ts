@@ -64,6 +64,7 @@ describe('parseScenario in other modes', () => {
     ['make it 8k a month', STEP_UP, { amount: 8_000 }],
     ['increase step up by 5%', STEP_UP, { stepUpPct: 12 }],
     ['reduce the step-up by 3%', STEP_UP, { stepUpPct: 4 }],
+    ['step up 5% more', STEP_UP, { stepUpPct: 12 }],
     ['increase by 5% every year', STEP_UP, { stepUpPct: 5 }],
     ['normal sip instead', STEP_UP, { mode: 'sip' }],
     ['with 8% step up', GOAL, { stepUpPct: 8 }],

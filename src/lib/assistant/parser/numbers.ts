@@ -36,7 +36,7 @@ const SCALE_WORDS = new Map([
 
 export const NUMBER_VOCABULARY = [...SCALE_WORDS.keys(), ...NUMBER_WORDS.keys()];
 
-export interface NumberMatch {
+interface NumberMatch {
   value: number;
   /** The value of the scale word that ends the number; 1 when it has none. */
   scale: number;

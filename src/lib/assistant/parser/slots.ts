@@ -70,15 +70,22 @@ function findChangeKeyword({ before, after }: Quantity, tokens: Token[]): Token 
   }
   if (isVerb(previousWord) && !hasTag([after[0]], 'to')) return previousWord;
   if (hasTag([previousWord], 'extra')) return previousWord;
+  // One verb can serve two numbers: "add 2k to the SIP and 5 years to the tenure".
+  if (hasTag([after[0]], 'to') && hasTag([after[1]], 'duration', 'sip', 'return')) {
+    return tokens.find(isVerb);
+  }
   // In "5000 increasing 10% yearly" the verb belongs to the step-up.
   if (isVerb(after[0]) && !hasTag(tokens, 'yearly', 'by')) return after[0];
   return after.slice(0, hasTag([after[0]], 'monthly', 'sip', 'return') ? 2 : 1).find(isComparative);
 }
 
 /** "Reduce the step-up by 3%" changes the rate, whereas "increase by 3% a year" states it. */
-function canBeRelative(role: Role, { before }: Quantity): boolean {
+function canBeRelative(role: Role, { before, after }: Quantity): boolean {
   if (role !== 'stepUpPct') return role !== 'delayYears';
-  const [, noun, verb] = before;
+  const [previousWord, noun, verb] = before;
+  if (hasTag([previousWord], 'stepUp') && !hasTag(after, 'yearly')) {
+    return hasTag([after[0]], 'more', 'less');
+  }
   return hasTag([noun], 'stepUp') && hasTag([verb], 'increase', 'decrease');
 }
 

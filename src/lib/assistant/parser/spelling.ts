@@ -21,7 +21,7 @@ function isTypoOf(word: string, candidate: string): boolean {
 }
 
 /** Known words by their first letter, which a typo is assumed to keep. */
-export type Vocabulary = Map<string, Set<string>>;
+type Vocabulary = Map<string, Set<string>>;
 
 export function createVocabulary(words: string[]): Vocabulary {
   const vocabulary: Vocabulary = new Map();

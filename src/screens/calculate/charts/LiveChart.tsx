@@ -1,10 +1,10 @@
 import { type ComponentType, memo, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { throttle } from 'throttle-debounce';
+import { debounce, throttle } from 'throttle-debounce';
 import { useStores } from '../../../state/AppContext';
 import type { PlanInputs } from '../../../types/models';
 
-const DRAG_REDRAW_INTERVAL_MS = 150;
+const DRAG_REDRAW_INTERVAL_MS = 160;
 
 interface LiveChartProps {
   Chart: ComponentType<{ inputs: PlanInputs }>;
@@ -23,14 +23,21 @@ export const LiveChart = memo(function LiveChart({ Chart, getViewportBottom }: L
 
   useEffect(() => {
     const copyInputs = () => setInputs(calculator.getState().inputs);
-    const copyInputsThrottled = throttle(DRAG_REDRAW_INTERVAL_MS, copyInputs);
+    // Redrawing together with a slider move, not on a timer of its own, saves a layout pass.
+    const copyAtIntervals = throttle(DRAG_REDRAW_INTERVAL_MS, copyInputs, { noTrailing: true });
+    const copyAfterPause = debounce(DRAG_REDRAW_INTERVAL_MS, copyInputs);
+
     const unsubscribe = calculator.subscribe(({ isDragging }) => {
-      if (!isDragging) copyInputs();
-      else if (top.current < getViewportBottom()) copyInputsThrottled();
+      if (!isDragging) {
+        copyInputs();
+      } else if (top.current < getViewportBottom()) {
+        copyAtIntervals();
+        copyAfterPause();
+      }
     });
     return () => {
       unsubscribe();
-      copyInputsThrottled.cancel();
+      copyAfterPause.cancel();
     };
   }, [calculator, getViewportBottom]);
 
