@@ -59,6 +59,9 @@ function findAmbiguity(values: StatedValues, tokens: Token[], mode: PlanMode): A
   // "When will my money double?" must not double the target of a goal.
   const hasFactor = tokens.some(({ unit }) => unit === 'times');
   if (mode === 'goal' && hasFactor && hasTag(tokens, 'when')) return 'missingTarget';
+  // A question about a SIP is not about a lump sum unless it says so.
+  const isLumpSumImplied = mode === 'lumpsum' && 'lumpSum' in values && !hasTag(tokens, 'once');
+  if (isLumpSumImplied && hasTag(tokens, 'sip', 'monthly', 'asksDeposit')) return 'unclearAmount';
   if (AMOUNT_KINDS[mode] !== 'monthlyAmount') return null;
   if ('lumpSum' in values || 'existingSavings' in values) return 'mixedModes';
   if ('monthlyAmount' in values) return null;
