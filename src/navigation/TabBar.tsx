@@ -75,7 +75,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 <AppText
                   variant="tab"
                   color={color}
-                  weight={isSelected ? 'semibold' : 'medium'}
+                  weight={isSelected ? 'semibold' : 'regular'}
                   maxFontSizeMultiplier={CAPPED_FONT_SCALE}
                 >
                   {label}

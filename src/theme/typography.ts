@@ -1,18 +1,16 @@
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
-import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 
-export const FONT_ASSETS = { Figtree_400Regular, Figtree_500Medium, Figtree_600SemiBold };
+export const FONT_ASSETS = { Figtree_400Regular, Figtree_600SemiBold };
 
 /** One family per weight: Android does not select a loaded font by `fontWeight`. */
 export const FONT_FAMILIES = {
   regular: 'Figtree_400Regular',
-  medium: 'Figtree_500Medium',
   semibold: 'Figtree_600SemiBold',
 } as const satisfies Record<string, keyof typeof FONT_ASSETS>;
 export type FontWeightName = keyof typeof FONT_FAMILIES;
 
-const { regular, medium, semibold } = FONT_FAMILIES;
+const { regular, semibold } = FONT_FAMILIES;
 
 export const TEXT_VARIANTS = {
   display: { fontFamily: semibold, fontSize: 46, lineHeight: 52, letterSpacing: -1 },
@@ -30,7 +28,7 @@ export const TEXT_VARIANTS = {
     letterSpacing: 0.7,
     textTransform: 'uppercase',
   },
-  tab: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
+  tab: { fontFamily: regular, fontSize: 11, lineHeight: 14 },
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 

@@ -30,7 +30,7 @@ export function DateField({ value, onChange, ...frameProps }: DateFieldProps) {
       >
         <FieldBox isFocused={isPickerOpen} hasError={Boolean(frameProps.error)}>
           <Column fill>
-            <AppText weight="medium">{formatDate(value)}</AppText>
+            <AppText>{formatDate(value)}</AppText>
           </Column>
           <Icon name="calendar-outline" />
         </FieldBox>

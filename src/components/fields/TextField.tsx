@@ -27,7 +27,7 @@ export function FieldFrame({
 }: FieldFrameProps & { children: ReactNode }) {
   return (
     <Column gap="xxs">
-      <AppText aria-hidden variant="small" weight="medium" color="secondaryText">
+      <AppText aria-hidden variant="small" weight="semibold" color="secondaryText">
         {label}
       </AppText>
       {children}
@@ -117,7 +117,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: FIELD_HEIGHT,
     padding: 0,
     color: colors.bodyText,
-    fontFamily: FONT_FAMILIES.medium,
+    fontFamily: FONT_FAMILIES.regular,
     fontSize: 16,
   },
 }));

@@ -79,7 +79,7 @@ export function Chip({ label, icon, onPress }: Pick<ButtonProps, 'label' | 'icon
       style={[styles.button, styles.secondary, styles.chip]}
     >
       {icon && <Icon name={icon} size={18} />}
-      <AppText variant="small" weight="medium" color="primary">
+      <AppText variant="small" weight="semibold" color="primary">
         {label}
       </AppText>
     </Touchable>

@@ -26,7 +26,7 @@ export function InfoRow({ icon, tone, title, subtitle, trailing }: InfoRowProps)
       {hasRoomForIcon && <IconTile name={icon} tone={tone} />}
       <ReflowRow fill gap="xs">
         <Column fill>
-          <AppText weight="medium" color={tone === 'error' ? 'error' : 'bodyText'}>
+          <AppText weight="semibold" color={tone === 'error' ? 'error' : 'bodyText'}>
             {title}
           </AppText>
           {subtitle && <Caption>{subtitle}</Caption>}

@@ -32,7 +32,7 @@ export function ModelOptInSheet() {
         Google’s terms allow it for adults only. You can turn it off in Settings at any time.
       </Paragraph>
       <SwitchRow accessibilityLabel={AGE_LABEL} isOn={isAdult} onChange={setIsAdult}>
-        <AppText weight="medium">{AGE_LABEL}</AppText>
+        <AppText weight="semibold">{AGE_LABEL}</AppText>
       </SwitchRow>
       <Button label="Turn on" isDisabled={!isAdult} isBusy={isSaving} onPress={acceptTerms} />
     </Sheet>

@@ -45,7 +45,7 @@ export function ShareCard({ inputs, width }: { inputs: PlanInputs; width: number
         <CardText size={headlineSize * unit} style={styles.headline}>
           {headline}
         </CardText>
-        <CardText size={17 * unit} weight="medium">
+        <CardText size={17 * unit} weight="regular">
           {detail}
         </CardText>
         <Row wrap style={{ gap: 6 * unit, marginTop: 14 * unit }}>
