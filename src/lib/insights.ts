@@ -4,12 +4,11 @@ import { calculateProjection, getPlanDeposits, type Projection } from './calcula
 import { compoundYearly, getDepositAmount, MONTHS_PER_YEAR } from './calculations/simulation';
 import { formatMultiple, formatPercent, formatYears } from './format/quantities';
 import { formatRupees, formatRupeesLabel, formatRupeesShort } from './format/rupees';
-import { CRORE } from './limits';
+import { CRORE, OPTIMISTIC_RETURN_PCT } from './limits';
 
 /** The summary card reserves room for a line of this length. */
 export const MAX_INSIGHT_LENGTH = 60;
 
-const OPTIMISTIC_RETURN_PCT = 13;
 const NOTABLE_STEP_UP_GAIN_PCT = 30;
 const SHORT_PLAN_YEARS = 3;
 const DAYS_PER_YEAR = 365;

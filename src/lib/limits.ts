@@ -32,6 +32,9 @@ export const AMOUNT_KINDS = {
 } as const satisfies Record<PlanMode, keyof typeof INPUT_LIMITS>;
 export type AmountKind = (typeof AMOUNT_KINDS)[PlanMode];
 
+/** A higher return is allowed, with a caution. */
+export const OPTIMISTIC_RETURN_PCT = 13;
+
 export const MIN_START_DATE = '1990-01-01';
 export const MAX_STORED_DATE = '2199-12-31';
 export const MAX_START_YEARS_AHEAD = 5;

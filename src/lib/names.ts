@@ -5,9 +5,12 @@ export function countCharacters(text: string): number {
   return [...text].length;
 }
 
-/** Trims `text` and turns pasted line breaks, tabs and NUL characters into single spaces. */
+/**
+ * Trims `text` and turns line breaks and tabs into single spaces. NUL characters and unpaired
+ * surrogates, which SQLite would not return unchanged, count as spaces.
+ */
 export function normalizeName(text: string): string {
-  return text.replace(/[\s\0]+/g, ' ').trim();
+  return text.replace(/[\s\0\uD800-\uDFFF]+/gu, ' ').trim();
 }
 
 export function getLengthError(name: string, maxLength: number): string | null {

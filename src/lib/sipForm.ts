@@ -72,11 +72,14 @@ function getStartDateError(
   return null;
 }
 
-export function getStopDateError(stopDate: CalendarDate, startDate: CalendarDate): string | null {
+export function getStopDateError(
+  stopDate: CalendarDate,
+  { startDate, currentValue }: SipDetails,
+): string | null {
   if (stopDate > MAX_STORED_DATE) return 'Pick an earlier date.';
-  return stopDate < startDate
-    ? `This SIP starts on ${formatDate(startDate)}. Pick a later date.`
-    : null;
+  // Stopping on startDate leaves no instalment, which a SIP with a value must have.
+  const isTooEarly = stopDate < startDate || (stopDate === startDate && currentValue !== null);
+  return isTooEarly ? `This SIP starts on ${formatDate(startDate)}. Pick a later date.` : null;
 }
 
 export function getCurrentValueError(
@@ -120,8 +123,9 @@ export function parseSipForm(
   }
 
   const currentValue = parseNumericInput(values.currentValue);
-  const isValueUnchanged = currentValue === original?.currentValue;
-  const valuationDate = (isValueUnchanged && original.currentValueAt) || currentDate;
+  const unchangedValueDate =
+    currentValue === original?.currentValue ? original.currentValueAt : null;
+  const valuationDate = unchangedValueDate ?? currentDate;
   const details: SipDetails = {
     name: normalizeName(values.name),
     fundName: normalizeName(values.fundName) || null,

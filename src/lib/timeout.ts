@@ -1,5 +1,5 @@
 /** Settles like `promise`, or resolves with `timeoutValue` once `timeoutMs` has passed. */
-export function resolveWithin<T>(
+export function resolveWithTimeout<T>(
   promise: Promise<T>,
   timeoutMs: number,
   timeoutValue: T,

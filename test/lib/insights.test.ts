@@ -4,7 +4,7 @@ import { listInsights, MAX_INSIGHT_LENGTH } from '../../src/lib/insights';
 import { planInputsArbitrary, PROPERTY_OPTIONS } from '../support/arbitraries';
 import { createPlanInputs } from '../support/factories';
 
-function listInsightsFor(overrides) {
+function listPlanInsights(overrides) {
   const inputs = createPlanInputs(overrides);
   return listInsights(inputs, calculateProjection(inputs));
 }
@@ -20,21 +20,21 @@ describe('listInsights', () => {
     [{ years: 2 }, 'Markets can swing a lot in 2 years. Time smooths the ride.'],
     [{ years: 9 }, '₹25,892 more and this plan reaches ₹10 L.'],
   ])('leads %j with "%s"', (overrides, expected) => {
-    expect(listInsightsFor(overrides)[0]).toBe(expected);
+    expect(listPlanInsights(overrides)[0]).toBe(expected);
   });
 
   it('does not call 13% optimistic', () => {
-    expect(listInsightsFor({ returnPct: 13 }).join()).not.toContain('optimistic');
+    expect(listPlanInsights({ returnPct: 13 }).join()).not.toContain('optimistic');
   });
 
   it('does not mention a step-up that adds under 30%', () => {
-    expect(listInsightsFor({ mode: 'stepup', stepUpPct: 5 }).join()).not.toContain('Stepping up');
+    expect(listPlanInsights({ mode: 'stepup', stepUpPct: 5 }).join()).not.toContain('Stepping up');
   });
 
   it('has at least two lines for every plan', () => {
     fc.assert(
       fc.property(planInputsArbitrary, (inputs) => {
-        expect(listInsightsFor(inputs).length).toBeGreaterThanOrEqual(2);
+        expect(listPlanInsights(inputs).length).toBeGreaterThanOrEqual(2);
       }),
       PROPERTY_OPTIONS,
     );
@@ -43,7 +43,7 @@ describe('listInsights', () => {
   it('keeps every line short enough for the summary card', () => {
     fc.assert(
       fc.property(planInputsArbitrary, (inputs) => {
-        expect(listInsightsFor(inputs).filter((line) => line.length > MAX_INSIGHT_LENGTH)).toEqual(
+        expect(listPlanInsights(inputs).filter((line) => line.length > MAX_INSIGHT_LENGTH)).toEqual(
           [],
         );
       }),

@@ -1,5 +1,6 @@
 import type { PlanInputs, SavedPlan, TrackedSip } from '../../types/models';
 import { pickPlanInputs } from '../plans';
+import { findSlots, setsAmount } from './parser/slots';
 import { hasTag, type Token } from './parser/tokenize';
 import type { AssistantContext } from './types';
 
@@ -50,8 +51,16 @@ export function selectBasePlan(
   const previousInputs = chatMessages
     .slice(-FOLLOW_UP_MESSAGE_COUNT)
     .findLast(({ scenarioInputs }) => scenarioInputs)?.scenarioInputs;
+  // After the user has described another plan, a what-if without an amount is about that plan.
+  const variesPreviousPlan =
+    previousInputs?.amount !== currentInputs.amount &&
+    hasTag(tokens, 'whatIf') &&
+    !findSlots(tokens).some(setsAmount);
   const isFollowUp =
-    isFragment(tokens) || hasTag([tokens[0]], 'joiner') || hasTag(tokens, 'followUp');
+    variesPreviousPlan ||
+    isFragment(tokens) ||
+    hasTag([tokens[0]], 'joiner') ||
+    hasTag(tokens, 'followUp');
   if (previousInputs && isFollowUp && !hasTag(tokens, 'currentPlan')) {
     return { inputs: previousInputs, label: 'the previous answer' };
   }

@@ -11,7 +11,7 @@ const MAX_ANSWER_LENGTH = 900;
 const MAX_SIP_SUMMARIES_LENGTH = 1_200;
 
 const INSTRUCTIONS =
-  'You are Boond, a warm guide in a SIP calculator for Indian investors. Reply to the question in at most 4 short sentences of plain text. When the computed answer fits the question, rephrase it and keep its inputs and notes; otherwise explain in general terms. Copy rupee figures exactly as given below and never calculate new ones. Say "could grow to" and promise nothing. Never name or recommend a fund or fund house. Add no disclaimer.';
+  'You are Boond, a warm guide in a SIP calculator for Indian investors. Reply to the question in at most 4 short sentences of plain text. When the computed answer fits the question, rephrase it and keep all of its figures and notes; otherwise explain in general terms. Copy rupee figures exactly as given below and never calculate new ones. Say "could grow to" and promise nothing. Never name or recommend a fund or fund house. Add no disclaimer.';
 
 /** Line breaks are removed so that the user's text cannot start a line of the prompt. */
 function createLine(prefix: string, text: string, maxLength = Infinity): string {

@@ -10,6 +10,7 @@ import { findFundHouses } from './fundNames';
 import { readScenario } from './parser/scenario';
 import { hasTag, isUnknownWord, type Token, tokenizeText } from './parser/tokenize';
 import { asksForProduct } from './parser/whatIfSlots';
+import { getSuggestedPrompts } from './suggestedPrompts';
 import type { AssistantContext, ComputedAnswer } from './types';
 
 function isRecommendationRequest(question: string, tokens: Token[]): boolean {
@@ -51,9 +52,13 @@ function answerQuestion(fullQuestion: string, context: AssistantContext): Comput
 
 /** The calculator's answer to `question`. No model is involved. */
 export function computeAnswer(question: string, context: AssistantContext): ComputedAnswer {
+  // A suggested prompt is about the calculator's plan, whatever the thread holds.
+  if (getSuggestedPrompts(context).includes(question)) {
+    return answerQuestion(question, { ...context, chatMessages: [] });
+  }
   const { text, chatMessages } = expandReply(question, context.chatMessages);
   const answer = answerQuestion(text, { ...context, chatMessages });
-  return answer.kind === 'computed' || text === question
-    ? answer
-    : answerQuestion(question, context);
+  if (answer.kind === 'computed' || text === question) return answer;
+  // Joining `question` to the previous one gave no result, so it stands alone.
+  return answerQuestion(question, context);
 }

@@ -45,12 +45,26 @@ function hasOnlySuppliedFigures(reply: string, prompt: string): boolean {
   });
 }
 
-/** Whether a model's `reply` may be shown: every fund name and figure in it is from `prompt`. */
-export function isReplyValid(reply: string, prompt: string): boolean {
+/** Keeps a reply from swapping the result for another figure of the prompt, or dropping it. */
+function hasEveryComputedFigure(reply: string, computedText: string): boolean {
+  const figures = findQuantities(tokenizeText(reply));
+  return findQuantities(tokenizeText(computedText)).every((computed) => {
+    if (computed.unit === 'rupees') return figures.some((figure) => isSameAmount(figure, computed));
+    if (computed.unit !== 'years') return true;
+    return figures.some(({ unit, value }) => unit === 'years' && value === computed.value);
+  });
+}
+
+/**
+ * Whether a model's `reply` may be shown: every fund name and figure in it is from `prompt`, and it
+ * repeats every amount and duration of `computedText`.
+ */
+export function isReplyValid(reply: string, prompt: string, computedText = ''): boolean {
   return (
     reply.trim() !== '' &&
     !UNREADABLE_FIGURE_PATTERN.test(reply) &&
     hasOnlySuppliedNames(reply, prompt) &&
-    hasOnlySuppliedFigures(reply, prompt)
+    hasOnlySuppliedFigures(reply, prompt) &&
+    hasEveryComputedFigure(reply, computedText)
   );
 }

@@ -86,6 +86,15 @@ export function calculateProjection(inputs: PlanInputs): Projection {
   };
 }
 
+const projectionCache = new WeakMap<PlanInputs, Projection>();
+
+/** `calculateProjection`, run once per `inputs` object however many components read it. */
+export function getProjection(inputs: PlanInputs): Projection {
+  const projection = projectionCache.get(inputs) ?? calculateProjection(inputs);
+  projectionCache.set(inputs, projection);
+  return projection;
+}
+
 /** What a mode solves for: the monthly amount of a goal, otherwise the final value. */
 export function getHeadlineAmount(mode: PlanMode, projection: Projection): number {
   return mode === 'goal' ? projection.monthlyAmount : projection.finalValue;
@@ -95,5 +104,5 @@ export function getHeadlineAmount(mode: PlanMode, projection: Projection): numbe
 export function listGrowthPoints(inputs: PlanInputs) {
   const { lumpSum } = getPlanDeposits(inputs);
   const start = { year: 0, value: lumpSum, investedAmount: lumpSum };
-  return [start, ...calculateProjection(inputs).yearRows];
+  return [start, ...getProjection(inputs).yearRows];
 }

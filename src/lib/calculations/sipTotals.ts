@@ -12,6 +12,9 @@ export interface SipTotals {
   monthlyAmount: number;
   investedAmount: number;
   projectedValue: number;
+  /** Like `projectedValue`, but from the current value of each SIP that has one. */
+  projectedFromValues: number;
+  pastHorizonCount: number;
   /** The fields below cover only the SIPs that have a current value. */
   valuedSipCount: number;
   valuedInvestedAmount: number;
@@ -42,6 +45,8 @@ export function calculateSipTotals(sips: SipDetails[], currentDate: CalendarDate
     monthlyAmount: 0,
     investedAmount: 0,
     projectedValue: 0,
+    projectedFromValues: 0,
+    pastHorizonCount: 0,
     valuedSipCount: 0,
     valuedInvestedAmount: 0,
     currentValue: 0,
@@ -51,6 +56,8 @@ export function calculateSipTotals(sips: SipDetails[], currentDate: CalendarDate
     sums.monthlyAmount += summary.currentMonthlyAmount;
     sums.investedAmount += summary.investedAmount;
     sums.projectedValue += summary.projectedValue;
+    sums.projectedFromValues += summary.valuation?.projectedValue ?? summary.projectedValue;
+    if (summary.isPastHorizon) sums.pastHorizonCount += 1;
     if (summary.valuation) {
       sums.valuedSipCount += 1;
       sums.valuedInvestedAmount += summary.valuation.investedAmount;

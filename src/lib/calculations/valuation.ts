@@ -4,7 +4,7 @@ import { calculateInvestedBefore, createSipSchedule } from './instalments';
 import { getMonthlyRate, MONTHS_PER_YEAR, simulateDeposits } from './simulation';
 
 const ON_TRACK_TOLERANCE = 0.02;
-const MAX_VALUE_AGE_DAYS = 30;
+export const MAX_VALUE_AGE_DAYS = 30;
 
 export type TrackStatus = 'ahead' | 'onTrack' | 'behind';
 

@@ -4,6 +4,7 @@ import { formatCount, formatPercent } from '../format/quantities';
 import { clampToLimit, INPUT_LIMITS, isWithinLimit } from '../limits';
 import { calculateGoalMonthlyAmount } from './goal';
 import { calculateProjection, getHeadlineAmount } from './projection';
+import { compoundYearly } from './simulation';
 
 const EXTRA_YEARS = 5;
 const EXTRA_STEP_UP_PCT = 5;
@@ -28,6 +29,18 @@ interface ReturnOutcome {
   returnPct: number;
   /** The final value, or the monthly amount in Goal mode. */
   amount: number;
+}
+
+/** The same plan, started later with the same end date. Existing savings grow in the meantime. */
+export function delayStart(inputs: PlanInputs, delayYears: number): PlanInputs {
+  const years = inputs.years - delayYears;
+  if (inputs.mode !== 'goal') return { ...inputs, years };
+  const grownSavings = compoundYearly(inputs.existingSavings, inputs.returnPct, delayYears);
+  return {
+    ...inputs,
+    years,
+    existingSavings: clampToLimit(grownSavings, INPUT_LIMITS.existingSavings),
+  };
 }
 
 function createStepUpInputs(inputs: PlanInputs): PlanInputs | null {
@@ -68,7 +81,7 @@ function listVariations(inputs: PlanInputs): Variation[] {
   }
 
   if (spansSeveralYears) {
-    const lateInputs = { ...inputs, years: inputs.years - 1 };
+    const lateInputs = delayStart(inputs, 1);
     variations.push({ kind: 'startLate', title: 'Start a year late', inputs: lateInputs });
   }
   return variations;

@@ -13,7 +13,7 @@ function describeDurationGap(gap: number): string {
   return ` It takes ${formatYears(Math.abs(gap))} ${gap > 0 ? 'longer' : 'less'}.`;
 }
 
-/** Sets the plan that ends highest against the next one. */
+/** Compares the two plans with the highest final values. */
 export function describeComparison(plans: PlanDetails[]): string {
   const [first, second] = plans
     .map((plan) => ({ ...plan, ...calculateProjection(plan) }))

@@ -1,4 +1,5 @@
 import type { PlanInputs } from '../../types/models';
+import { calculateGoalInflation } from '../calculations/inflation';
 import { calculateProjection } from '../calculations/projection';
 import { formatPercent, formatYears } from './quantities';
 import { formatRupees, formatRupeesLabel, formatRupeesShort } from './rupees';
@@ -20,7 +21,10 @@ export function describeShareCard(inputs: PlanInputs): ShareCardText {
   if (mode === 'stepup') tags.push(`${formatPercent(inputs.stepUpPct)} step-up`);
   if (mode === 'goal' && existingSavings > 0)
     tags.push(`${formatRupeesLabel(existingSavings)} saved`);
-  if (inputs.inflationOn) tags.push(`${formatRupeesShort(realValue)} in today’s ₹`);
+  if (inputs.inflationOn) {
+    const amountToday = mode === 'goal' ? calculateGoalInflation(inputs).realTarget : realValue;
+    tags.push(`${formatRupeesShort(amountToday)} in today’s ₹`);
+  }
 
   if (mode === 'goal') {
     return {

@@ -154,3 +154,10 @@ describe('any other question', () => {
     fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 2_000 });
   });
 });
+
+it.each([
+  ['what if returns are 20%', '20% a year is optimistic.'],
+  ['when do I reach 1 cr after tax', 'That is before inflation and tax.'],
+])('qualifies the answer to %p', (question, expected) => {
+  expect(askQuestion(question).text).toContain(expected);
+});

@@ -27,6 +27,12 @@ describe('a thread', () => {
     expect(answer.scenarioInputs).toMatchObject({ amount: 10_000, years: 25 });
   });
 
+  it('applies a what-if without an amount to the plan just described', () => {
+    const answer = askInSequence('need 2 cr in 15 years', 'what if I already have 10 lakh saved?');
+
+    expect(answer.text).toContain('₹28,800 a month');
+  });
+
   it('keeps the scenario across a definition', () => {
     const answer = askInSequence('10k for 20 years', 'what is XIRR', 'and at 10%?');
 
@@ -47,6 +53,7 @@ describe('a thread', () => {
     ['8k for 15 or 20 years', '20 years', { amount: 8_000, years: 20 }],
     ['what if I wait 6 months', '1 year', { years: 9 }],
     ['10k for 18 months', '2 years', { amount: 10_000, years: 2 }],
+    ['I earn 80k, can invest 20% for 15 years', '16k a month', { returnPct: 12, years: 15 }],
     ['what if I step up', '8%', { mode: 'stepup', stepUpPct: 8, returnPct: 12 }],
   ])('completes %p with the reply %p', (question, reply, expected) => {
     expect(askInSequence(question, reply).scenarioInputs).toMatchObject(expected);

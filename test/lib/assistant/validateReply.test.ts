@@ -75,9 +75,21 @@ describe('isReplyValid', () => {
 
     const rejectedQuestions = questions.filter(({ question }) => {
       const answer = computeAnswer(question, context);
-      return !isReplyValid(answer.text, buildPrompt(question, answer, context));
+      return !isReplyValid(answer.text, buildPrompt(question, answer, context), answer.text);
     });
 
     expect(rejectedQuestions).toEqual([]);
+  });
+});
+
+describe('isReplyValid with a computed answer', () => {
+  const computedText = '₹10,000 a month for 20 years could grow to ₹99.9 L.';
+
+  it.each([
+    ['In 20 years, your 10k a month could become ₹99.9 lakh.', true],
+    ['₹10,000 a month for 20 years could grow to ₹11.6 L.', false],
+    ['You could get there in about 8 years.', false],
+  ])('rates %p as valid: %s', (reply, expected) => {
+    expect(isReplyValid(reply, `${PROMPT} ${computedText}`, computedText)).toBe(expected);
   });
 });

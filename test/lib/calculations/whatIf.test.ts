@@ -20,6 +20,12 @@ describe('listWhatIfs', () => {
     ]);
   });
 
+  it('lets existing savings grow during a late start', () => {
+    const whatIfs = listWhatIfs(createPlanInputs({ ...GOAL, existingSavings: 5_00_000 }));
+
+    expect(whatIfs.at(-1)).toMatchObject({ kind: 'startLate', amount: 6_000 });
+  });
+
   it.each([
     [{ years: 1 }, ['Stay 5 more years']],
     [{ years: 40 }, ['Step up 10% a year', 'Start a year late']],

@@ -1,7 +1,8 @@
 import type { CalendarDate, PlanInputs } from '../../../types/models';
-import { formatQuantity, formatYears } from '../../format/quantities';
+import { delayStart } from '../../calculations/whatIf';
+import { formatPercent, formatQuantity, formatYears } from '../../format/quantities';
 import { formatRupees } from '../../format/rupees';
-import { INPUT_LIMITS } from '../../limits';
+import { INPUT_LIMITS, OPTIMISTIC_RETURN_PCT } from '../../limits';
 import type { BasePlan } from '../basePlan';
 import type { InputRole } from '../parser/roleRules';
 import type { Scenario } from '../parser/scenario';
@@ -56,13 +57,19 @@ function answerDelay(inputs: PlanInputs, delayYears: number): ComputedAnswer {
       `This plan runs for ${formatYears(inputs.years)}, so that wait leaves no time to invest. Shall we try a longer plan?`,
     );
   }
-  const lateInputs = { ...inputs, years: inputs.years - delayYears };
+  const lateInputs = delayStart(inputs, delayYears);
   const text = joinSentences([
     `Waiting ${formatYears(delayYears)} leaves ${formatYears(lateInputs.years)} to invest.`,
     describeOutcome(lateInputs),
     describeDifference(lateInputs, inputs, 'starting now'),
   ]);
   return { kind: 'computed', text, scenarioInputs: lateInputs };
+}
+
+/** For answers that cannot allow for the inflation or tax that the question mentions. */
+function markAsUnadjusted(answer: ComputedAnswer, tokens: Token[]): ComputedAnswer {
+  if (answer.kind !== 'computed' || !hasTag(tokens, 'inflation', 'tax')) return answer;
+  return { ...answer, text: `${answer.text} That is before inflation and tax.` };
 }
 
 function answerTopic(
@@ -80,10 +87,10 @@ function answerTopic(
     return createAnswer('computed', describeFutureAmount(futureAmount, inputs));
   if (hasTag(tokens, 'when')) {
     if (target === null) return createAnswer('clarification', CLARIFYING_QUESTIONS.missingTarget);
-    return answerTargetTime(inputs, target, currentDate);
+    return markAsUnadjusted(answerTargetTime(inputs, target, currentDate), tokens);
   }
   if (delayYears !== undefined || (hasTag(tokens, 'delay') && !hasStatedValues)) {
-    return answerDelay(inputs, delayYears ?? 1);
+    return markAsUnadjusted(answerDelay(inputs, delayYears ?? 1), tokens);
   }
   const text = joinSentences([
     describeOutcome(inputs),
@@ -109,5 +116,8 @@ export function answerScenario(
     ...describeClampedValues(scenario),
     describeOmittedSavings(scenario.inputs, base.inputs),
   ];
-  return { ...answer, text: joinSentences([base.heading, ...notes, answer.text]) };
+  const { returnPct } = scenario.inputs;
+  const isOptimistic = 'returnPct' in scenario.statedValues && returnPct > OPTIMISTIC_RETURN_PCT;
+  const caution = isOptimistic && `${formatPercent(returnPct)} a year is optimistic.`;
+  return { ...answer, text: joinSentences([base.heading, ...notes, answer.text, caution]) };
 }

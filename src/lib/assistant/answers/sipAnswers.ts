@@ -59,8 +59,8 @@ export function describeSipTotals(sips: TrackedSip[], currentDate: CalendarDate)
     totals.valuedSipCount > 0 &&
       `The latest value is ${describeValue(totals.currentValue, totals.gainPct)}${coverage}.`,
     describeXirr(totals.xirr),
-    totals.projectedValue > Math.max(totals.currentValue, totals.investedAmount) &&
-      `In time, the total could grow to ${formatRupeesShort(totals.projectedValue)}.`,
+    totals.projectedFromValues > Math.max(totals.currentValue, totals.investedAmount) &&
+      `In time, the total could grow to ${formatRupeesShort(totals.projectedFromValues)}.`,
     totals.valuedSipCount === 0 && 'Add a current value in My SIPs to see your gain.',
   ]);
 }

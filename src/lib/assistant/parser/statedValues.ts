@@ -52,9 +52,13 @@ function resolveRole(slot: Slot, slots: Slot[], tokens: Token[], mode: PlanMode)
 }
 
 export function applySlots(slots: Slot[], tokens: Token[], base: PlanInputs): StatedValues {
+  const { monthlyAmount, lumpSum, stepUpPct } = getPlanDeposits(base);
   const baseValues: StatedValues = {
     ...base,
-    ...getPlanDeposits(base),
+    monthlyAmount,
+    lumpSum,
+    // 0 outside Step-Up mode, unlike base.stepUpPct.
+    stepUpPct,
     [AMOUNT_KINDS[base.mode]]: base.amount,
   };
   const values: StatedValues = {};

@@ -52,6 +52,8 @@ function isWhatIf(slots: Slot[], tokens: Token[], endsOnOtherTopic: boolean): bo
 
   // Unknown words suggest another subject: "My CIBIL is 750".
   const unknownWordCount = closingTokens.filter(isUnknownWord).length;
+  const hasOnlyFactors = slots.every(({ unit }) => unit === 'times');
+  if (hasOnlyFactors && !asksResult) return tokens.filter(isUnknownWord).length <= 2;
   if (isExplicit) return asksResult || unknownWordCount <= 2;
   if (asksResult) return unknownWordCount <= 2;
   const mayBeStatement = roles.has('amount') || roles.has('rate') || hasTag(closingTokens, 'yesNo');
