@@ -24,7 +24,7 @@ export function DevApp({ services, scenario }: { services: FakeServices; scenari
 
   function selectOption(key: string, option: string) {
     Object.assign(scenario, { [key]: option });
-    if (key === 'entitlement' && scenario.entitlement !== 'noAnswer') {
+    if (key === 'entitlement' && scenario.entitlement !== 'neverResolves') {
       services.billing.emitEntitlement(scenario.entitlement);
     }
   }

@@ -6,7 +6,8 @@ import { Button, IconButton } from '../src/components/shared/Button';
 import { Card } from '../src/components/shared/Card';
 import { Row } from '../src/components/shared/Flex';
 import { TabHeader } from '../src/components/shared/Headers';
-import { Screen, useContentStyle } from '../src/components/shared/Screen';
+import { Screen } from '../src/components/shared/Screen';
+import { useContentStyle } from '../src/components/shared/ScreenScrollView';
 import { type Scenario, SCENARIO_OPTIONS } from './scenario';
 
 interface ScenarioMenuProps {

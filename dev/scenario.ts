@@ -12,22 +12,37 @@ const BILLING_FAILURES = [
 export const SCENARIO_OPTIONS = {
   data: ['none', 'sample', 'atCap', 'edgeCases'],
   database: ['ok', 'writesFail', 'unreadable', 'newerVersion'],
-  entitlement: ['unknown', 'active', 'inactive', 'pending', 'noAnswer'],
-  price: ['loaded', 'noAnswer', ...BILLING_FAILURES],
-  purchase: ['purchased', 'alreadyOwned', 'pending', 'cancelled', 'noAnswer', ...BILLING_FAILURES],
+  entitlement: ['unknown', 'active', 'inactive', 'pending', 'neverResolves'],
+  price: ['loaded', 'neverResolves', ...BILLING_FAILURES],
+  purchase: [
+    'purchased',
+    'alreadyOwned',
+    'pending',
+    'cancelled',
+    'neverResolves',
+    ...BILLING_FAILURES,
+  ],
   restore: [
     'nothingToRestore',
     'restored',
     'pending',
     'cancelled',
-    'noAnswer',
+    'neverResolves',
     ...BILLING_FAILURES,
   ],
-  ad: ['loaded', 'failed', 'timeout', 'noAnswer'],
+  ad: ['loaded', 'failed', 'timeout', 'neverResolves'],
   tracking: ['denied', 'granted', 'unasked', 'dialog'],
   model: ['available', 'notEligible', 'notEnabled', 'optInRequired', 'downloadable', 'downloading'],
-  download: ['downloaded', 'failed', 'noAnswer'],
-  reply: ['answered', 'inventedFigure', 'noAnswer', 'refused', 'busy', 'timeout', 'modelError'],
+  download: ['downloaded', 'failed', 'neverResolves'],
+  reply: [
+    'answered',
+    'inventedFigure',
+    'neverResolves',
+    'refused',
+    'busy',
+    'timeout',
+    'modelError',
+  ],
   files: ['ok', 'captureFails', 'shareFails', 'pickFails'],
 } as const;
 
@@ -48,7 +63,7 @@ export function createScenario(overrides: Record<string, string | undefined> = {
   return Object.fromEntries(entries);
 }
 
-/** The `noAnswer` outcome. */
+/** The `neverResolves` outcome. */
 export function createPendingPromise(): Promise<never> {
   return new Promise(() => {});
 }

@@ -20,7 +20,7 @@ SplashScreen.preventAutoHideAsync().catch(logError);
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSET });
   const { startup, retryStartup, eraseAndRestart } = useStartup(services);
-  // The system font is better than a splash screen that never ends.
+  // On fontError the app starts with the system font.
   const isReady = (areFontsLoaded || fontError !== null) && startup.status !== 'loading';
 
   useEffect(() => {

@@ -28,7 +28,7 @@ export function createFakeAssistant(scenario: Scenario, flags: FlagStorage): Ass
           return { status: 'answered', text: createCannedAnswer(prompt) };
         case 'inventedFigure':
           return { status: 'answered', text: 'You will have ₹7,77,777.' };
-        case 'noAnswer':
+        case 'neverResolves':
           return createPendingPromise();
         default:
           return { status: 'failed', reason: scenario.reply };
@@ -36,7 +36,7 @@ export function createFakeAssistant(scenario: Scenario, flags: FlagStorage): Ass
     },
 
     async downloadModel() {
-      if (scenario.download === 'noAnswer') return createPendingPromise();
+      if (scenario.download === 'neverResolves') return createPendingPromise();
       if (scenario.download === 'downloaded') scenario.model = 'available';
       return scenario.download;
     },

@@ -11,8 +11,12 @@ interface FakeBilling extends Billing {
   emitEntitlement(entitlement: Entitlement): void;
 }
 
-async function createFailure(outcome: BillingFailureReason | 'noAnswer'): Promise<BillingFailure> {
-  return outcome === 'noAnswer' ? createPendingPromise() : { status: 'failed', reason: outcome };
+async function createFailure(
+  outcome: BillingFailureReason | 'neverResolves',
+): Promise<BillingFailure> {
+  return outcome === 'neverResolves'
+    ? createPendingPromise()
+    : { status: 'failed', reason: outcome };
 }
 
 export function createFakeBilling(scenario: Scenario): FakeBilling {
@@ -49,7 +53,9 @@ export function createFakeBilling(scenario: Scenario): FakeBilling {
     },
 
     async isProActive() {
-      return scenario.entitlement === 'noAnswer' ? createPendingPromise() : scenario.entitlement;
+      return scenario.entitlement === 'neverResolves'
+        ? createPendingPromise()
+        : scenario.entitlement;
     },
 
     addEntitlementListener(listener) {

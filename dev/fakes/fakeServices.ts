@@ -14,7 +14,7 @@ function createFakeAdBanner(scenario: Scenario): AdBanner {
   return {
     AdView,
     async load(personalised) {
-      if (scenario.ad === 'noAnswer') return createPendingPromise();
+      if (scenario.ad === 'neverResolves') return createPendingPromise();
       return scenario.ad === 'loaded' ? load(personalised) : scenario.ad;
     },
   };

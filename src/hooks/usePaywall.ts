@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { type CappedCollection, getCaps } from '../lib/limits';
+import type { CappedCollection } from '../lib/limits';
 import type { PaywallReason } from '../navigation/routes';
 import { useStores } from '../state/AppContext';
 
@@ -31,7 +31,7 @@ export function useCappedAction(collection: CappedCollection, action: () => void
 
   return function runCappedAction() {
     const { rows } = (collection === 'savedPlans' ? plans : sips).getState();
-    if (rows.length < getCaps(settings.getState().settings.isPro)[collection]) action();
+    if (rows.length < settings.getState().getCaps()[collection]) action();
     else openPaywall(collection, action);
   };
 }

@@ -1,13 +1,12 @@
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { calculateProjection, type Projection } from '../lib/calculations/projection';
 import { createDefaultInputs, DEFAULT_LUMP_SUM, DEFAULT_TARGET } from '../lib/defaults';
 import { AMOUNT_KINDS, type AmountKind } from '../lib/limits';
 import type { PlanInputs, PlanMode, Preferences } from '../types/models';
 
 export type NumericInputName = Exclude<keyof PlanInputs, 'mode' | 'inflationOn'>;
 
-interface CalculatorSnapshot {
+export interface CalculatorSnapshot {
   /** Changes on every slider move and keystroke. */
   inputs: PlanInputs;
   /** `inputs` as of the last slider release or field commit. */
@@ -32,15 +31,6 @@ interface CalculatorState extends CalculatorSnapshot {
   resetInputs(preferences: Preferences): void;
   /** Follows changed default inputs, unless the user has touched the calculator. */
   applyDefaults(preferences: Preferences): void;
-}
-
-const projectionCache = new WeakMap<PlanInputs, Projection>();
-
-/** `calculateProjection`, run once per `inputs` object however many components read it. */
-export function getProjection(inputs: PlanInputs): Projection {
-  const projection = projectionCache.get(inputs) ?? calculateProjection(inputs);
-  projectionCache.set(inputs, projection);
-  return projection;
 }
 
 function createDefaultSnapshot(preferences: Preferences): CalculatorSnapshot {

@@ -4,9 +4,9 @@ import {
   listReachedMilestones,
   type Milestone,
 } from '../lib/calculations/milestones';
+import { getProjection } from '../lib/calculations/projection';
 import type { Repository } from '../storage/repository';
 import type { PlanInputs } from '../types/models';
-import { getProjection } from './calculatorStore';
 
 interface CelebrationState {
   /** The latest milestone to celebrate, with the inputs that crossed it. */

@@ -20,7 +20,10 @@ interface ChatOptions {
 /** A thread that ends with the user's message while `isAnswering` is false offers Retry. */
 interface ChatState {
   messages: ChatMessage[];
+  /** The unsent text in the question box. */
+  draftText: string;
   isAnswering: boolean;
+  setDraftText(text: string): void;
   /** Resolves once the question is stored. A model's answer follows later. */
   sendQuestion(text: string): Promise<void>;
   answerLastQuestion(): Promise<void>;
@@ -45,7 +48,8 @@ async function createModelMessage(
     const canRetry = reply.reason !== 'refused' && reply.reason !== 'unavailable';
     return answer.kind === 'unsupported' && canRetry ? null : fallback;
   }
-  if (!isReplyValid(reply.text, prompt)) return fallback;
+  const computedText = answer.kind === 'computed' ? answer.text : '';
+  if (!isReplyValid(reply.text, prompt, computedText)) return fallback;
   return { ...fallback, text: reply.text.trim(), answerSource: 'model' };
 }
 
@@ -59,34 +63,29 @@ export function createChatStore(
     return options.isModelAvailable() && (kind === 'computed' || kind === 'unsupported');
   }
 
-  async function createAnswerMessage(question: string, chatMessages: ChatMessage[]) {
-    const context = { ...options.getUserData(), chatMessages };
-    const answer = computeAnswer(question, context);
-    if (!shouldAskModel(answer)) return createCalculatorMessage(answer);
-    return createModelMessage(assistant, buildPrompt(question, answer, context), answer);
-  }
-
   return createStore<ChatState>((set, get) => {
-    async function appendMessages(...contents: MessageContent[]) {
+    async function appendMessages(contents: MessageContent[], { isAnswering = false } = {}) {
       const createdAt = new Date().toISOString();
       const messages = contents.map((content) => ({ ...content, id: createId(), createdAt }));
       await repository.insertChatMessages(messages);
       set({
         messages: [...get().messages, ...messages].slice(-MAX_CHAT_MESSAGE_COUNT),
-        isAnswering: messages.at(-1)?.role === 'user',
+        isAnswering,
       });
     }
 
-    async function requestAnswer() {
-      const question = get().messages.at(-1);
-      if (question?.role !== 'user') return;
+    async function appendAnswer(
+      question: string,
+      answer: ComputedAnswer,
+      context: AssistantContext,
+    ) {
       const cancellationCountAtStart = cancellationCount;
       const isCancelled = () => cancellationCount !== cancellationCountAtStart;
-
-      set({ isAnswering: true });
       try {
-        const message = await createAnswerMessage(question.text, get().messages.slice(0, -1));
-        if (message && !isCancelled()) await appendMessages(message);
+        const message = shouldAskModel(answer)
+          ? await createModelMessage(assistant, buildPrompt(question, answer, context), answer)
+          : createCalculatorMessage(answer);
+        if (message && !isCancelled()) await appendMessages([message]);
       } catch (error) {
         logError(error);
       }
@@ -95,24 +94,31 @@ export function createChatStore(
 
     return {
       messages: options.initialMessages,
+      draftText: '',
       isAnswering: false,
+
+      setDraftText: (draftText) => set({ draftText }),
 
       async sendQuestion(text) {
         const question = { role: 'user', text, scenarioInputs: null, answerSource: null } as const;
-        const answer = computeAnswer(text, {
-          ...options.getUserData(),
-          chatMessages: get().messages,
-        });
+        const context = { ...options.getUserData(), chatMessages: get().messages };
+        const answer = computeAnswer(text, context);
         if (shouldAskModel(answer)) {
-          await appendMessages(question);
-          void requestAnswer();
+          await appendMessages([question], { isAnswering: true });
+          void appendAnswer(text, answer, context);
         } else {
-          await appendMessages(question, createCalculatorMessage(answer));
+          await appendMessages([question, createCalculatorMessage(answer)]);
         }
+        if (get().draftText.trim() === text) set({ draftText: '' });
       },
 
       async answerLastQuestion() {
-        if (!get().isAnswering) await requestAnswer();
+        const { messages, isAnswering } = get();
+        const question = messages.at(-1);
+        if (isAnswering || question?.role !== 'user') return;
+        const context = { ...options.getUserData(), chatMessages: messages.slice(0, -1) };
+        set({ isAnswering: true });
+        await appendAnswer(question.text, computeAnswer(question.text, context), context);
       },
 
       cancelAnswer() {

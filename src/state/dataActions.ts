@@ -2,8 +2,6 @@ import { type BackupData, serializeBackup } from '../lib/backup/backupFile';
 import { type BackupMerge, calculateMerge, listChangedRows } from '../lib/backup/merge';
 import { DEFAULT_PREFERENCES } from '../lib/defaults';
 import { toCalendarDate } from '../lib/format/dates';
-import { getCaps } from '../lib/limits';
-import { logError } from '../lib/logError';
 import { upsertById } from '../lib/rows';
 import type { Services } from '../services/services';
 import type { Stores } from './stores';
@@ -18,48 +16,52 @@ function getLocalData({ settings, plans, sips }: Stores): BackupData {
   };
 }
 
-function getCurrentCaps(stores: Stores) {
-  return getCaps(stores.settings.getState().settings.isPro);
-}
-
-export async function exportBackup(services: Services, stores: Stores): Promise<void> {
+export async function exportBackup(services: Services): Promise<void> {
+  // Reading the repository includes writes that are still queued.
+  const { settings, savedPlans, trackedSips } = await services.repository.readAll();
   const now = new Date();
   await services.files.shareText({
     fileName: `Boond-backup-${toCalendarDate(now)}.json`,
     mimeType: 'application/json',
-    text: serializeBackup(getLocalData(stores), now.toISOString()),
+    text: serializeBackup({ preferences: settings, savedPlans, trackedSips }, now.toISOString()),
   });
 }
 
 /** What `restoreBackup` would change. */
 export function previewRestore(stores: Stores, backup: BackupData): BackupMerge {
-  return calculateMerge(getLocalData(stores), backup, getCurrentCaps(stores));
+  return calculateMerge(getLocalData(stores), backup, stores.settings.getState().getCaps());
 }
 
 export async function restoreBackup(services: Services, stores: Stores, backup: BackupData) {
-  const merge = await services.repository.mergeBackup(backup, getCurrentCaps(stores));
+  const merge = await services.repository.mergeBackup(backup, stores.settings.getState().getCaps());
   if (merge.exceedsCaps) return merge;
 
   const { savedPlans, trackedSips } = getLocalData(stores);
   stores.plans.getState().replaceRows(upsertById(savedPlans, listChangedRows(merge.savedPlans)));
   stores.sips.getState().replaceRows(upsertById(trackedSips, listChangedRows(merge.trackedSips)));
-  stores.settings.getState().adoptPreferences(merge.preferences);
+  stores.settings.getState().setStoredPreferences(merge.preferences);
   return merge;
 }
 
-/** Rejects, with nothing deleted, if the database transaction fails. */
-export async function deleteAllData(services: Services, stores: Stores): Promise<void> {
+/**
+ * Rejects, with nothing deleted, if the database transaction fails. Otherwise resolves with whether
+ * the flags and cached files were removed too.
+ */
+export async function deleteAllData(services: Services, stores: Stores): Promise<boolean> {
   stores.chat.getState().cancelAnswer();
   await services.repository.deleteAllData();
 
   stores.plans.getState().replaceRows([]);
   stores.sips.getState().replaceRows([]);
-  stores.chat.setState({ messages: [] });
+  stores.chat.setState({ messages: [], draftText: '' });
   stores.celebration.getState().clearCelebration();
-  stores.settings.getState().adoptPreferences(DEFAULT_PREFERENCES);
+  stores.settings.getState().setStoredPreferences(DEFAULT_PREFERENCES);
   stores.calculator.getState().resetInputs(DEFAULT_PREFERENCES);
 
-  await services.flags.clearFlags().catch(logError);
-  await services.files.clearCachedFiles().catch(logError);
-  stores.model.getState().refreshModel().catch(logError);
+  const results = await Promise.allSettled([
+    stores.model.getState().setOptedIn(false),
+    services.flags.clearFlags(),
+    services.files.clearCachedFiles(),
+  ]);
+  return results.every(({ status }) => status === 'fulfilled');
 }

@@ -19,8 +19,7 @@ export function createModelStore(assistant: Assistant) {
 
     async refreshModel() {
       set({ isOptedIn: await assistant.isOptedIn() });
-      const isAvailable = await assistant.isAvailable();
-      set({ availability: isAvailable ? 'available' : await assistant.getAvailability() });
+      set({ availability: await assistant.getAvailability() });
     },
 
     async setOptedIn(isOptedIn) {

@@ -28,37 +28,46 @@ export function createPurchaseStore(billing: Billing, settingsStore: SettingsSto
   /** Rises with every applied entitlement, so that a slow check can tell that it is outdated. */
   let revision = 0;
 
-  return createStore<PurchaseState>((set, get) => ({
-    activeRequest: null,
-    isPaymentPending: false,
-
-    async applyEntitlement(entitlement) {
-      if (entitlement === 'unknown') return;
-      revision += 1;
-      set({ isPaymentPending: entitlement === 'pending' });
-      if (entitlement === 'pending') return;
-      await settingsStore.getState().mirrorSettings({
-        isPro: entitlement === 'active',
-        proCheckedAt: new Date().toISOString(),
-      });
-    },
-
-    async checkEntitlement() {
-      const revisionAtStart = revision;
-      const entitlement = await billing.isProActive();
-      if (revision === revisionAtStart) await get().applyEntitlement(entitlement);
-    },
-
-    async runRequest(request) {
-      if (get().activeRequest) return null;
-      set({ activeRequest: request });
-      try {
-        const result = await (request === 'buy' ? billing.buyPro() : billing.restore());
-        await get().applyEntitlement(ENTITLEMENT_BY_STATUS[result.status]);
-        return result;
-      } finally {
-        set({ activeRequest: null });
+  return createStore<PurchaseState>((set, get) => {
+    /** Only `active` may follow an entitlement that was applied while the request was under way. */
+    async function applyUnlessOutdated(entitlement: Entitlement, revisionAtStart: number) {
+      if (entitlement === 'active' || revision === revisionAtStart) {
+        await get().applyEntitlement(entitlement);
       }
-    },
-  }));
+    }
+
+    return {
+      activeRequest: null,
+      isPaymentPending: false,
+
+      async applyEntitlement(entitlement) {
+        if (entitlement === 'unknown') return;
+        revision += 1;
+        set({ isPaymentPending: entitlement === 'pending' });
+        if (entitlement === 'pending') return;
+        await settingsStore.getState().syncExternalSettings({
+          isPro: entitlement === 'active',
+          proCheckedAt: new Date().toISOString(),
+        });
+      },
+
+      async checkEntitlement() {
+        const revisionAtStart = revision;
+        await applyUnlessOutdated(await billing.isProActive(), revisionAtStart);
+      },
+
+      async runRequest(request) {
+        if (get().activeRequest) return null;
+        set({ activeRequest: request });
+        const revisionAtStart = revision;
+        try {
+          const result = await (request === 'buy' ? billing.buyPro() : billing.restore());
+          await applyUnlessOutdated(ENTITLEMENT_BY_STATUS[result.status], revisionAtStart);
+          return result;
+        } finally {
+          set({ activeRequest: null });
+        }
+      },
+    };
+  });
 }

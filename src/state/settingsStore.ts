@@ -1,34 +1,38 @@
 import { createStore } from 'zustand';
+import { type Caps, getCaps } from '../lib/limits';
 import { logError } from '../lib/logError';
 import type { Repository } from '../storage/repository';
 import type { Preferences, Settings } from '../types/models';
 
-type MirroredSettings = Omit<Settings, keyof Preferences>;
+type ExternalSettings = Omit<Settings, keyof Preferences>;
 
 interface SettingsState {
   settings: Settings;
+  getCaps(): Caps;
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
   /** Takes preferences that are already stored, after a restore or "Delete all data". */
-  adoptPreferences(changes: Partial<Preferences>): void;
+  setStoredPreferences(changes: Partial<Preferences>): void;
   /**
    * Records what the store or the system reported. Unlike other writes it applies even if it
    * cannot be saved: a full disk must not withhold a purchase or ignore a withdrawn consent.
    */
-  mirrorSettings(changes: Partial<MirroredSettings>): Promise<void>;
+  syncExternalSettings(changes: Partial<ExternalSettings>): Promise<void>;
 }
 
 export function createSettingsStore(repository: Repository, initialSettings: Settings) {
   return createStore<SettingsState>((set, get) => ({
     settings: initialSettings,
 
+    getCaps: () => getCaps(get().settings.isPro),
+
     async updatePreferences(changes) {
       await repository.updateSettings(changes);
-      get().adoptPreferences(changes);
+      get().setStoredPreferences(changes);
     },
 
-    adoptPreferences: (changes) => set({ settings: { ...get().settings, ...changes } }),
+    setStoredPreferences: (changes) => set({ settings: { ...get().settings, ...changes } }),
 
-    async mirrorSettings(changes) {
+    async syncExternalSettings(changes) {
       set({ settings: { ...get().settings, ...changes } });
       await repository.updateSettings(changes).catch(logError);
     },

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand';
 import { toCalendarDate } from '../lib/format/dates';
-import { getCaps } from '../lib/limits';
 import { logError } from '../lib/logError';
 import { compareSavedPlans, compareTrackedSips } from '../lib/rows';
 import type { Services } from '../services/services';
@@ -19,7 +18,7 @@ function createStores(services: Services, data: StoredData) {
   const { repository, createId } = services;
   const clock = createStore(() => ({ currentDate: toCalendarDate(new Date()) }));
   const settings = createSettingsStore(repository, data.settings);
-  const getCurrentCaps = () => getCaps(settings.getState().settings.isPro);
+  const { getCaps } = settings.getState();
 
   const celebration = createCelebrationStore(repository);
   const calculator = createCalculatorStore(data.settings, (previousInputs, nextInputs) => {
@@ -31,7 +30,7 @@ function createStores(services: Services, data: StoredData) {
     initialRows: data.savedPlans,
     compareRows: compareSavedPlans,
     createId,
-    getMaxCount: () => getCurrentCaps().savedPlans,
+    getMaxCount: () => getCaps().savedPlans,
     insertRow: repository.insertSavedPlan,
     updateRow: repository.updateSavedPlan,
     deleteRow: repository.deleteSavedPlan,
@@ -41,7 +40,7 @@ function createStores(services: Services, data: StoredData) {
     initialRows: data.trackedSips,
     compareRows: compareTrackedSips,
     createId,
-    getMaxCount: () => getCurrentCaps().trackedSips,
+    getMaxCount: () => getCaps().trackedSips,
     insertRow: repository.insertTrackedSip,
     updateRow: repository.updateTrackedSip,
     deleteRow: repository.deleteTrackedSip,

@@ -12,8 +12,8 @@ interface TrackingState {
 
 export function createTrackingStore(trackingPrompt: TrackingPrompt, settingsStore: SettingsStore) {
   async function storeStatus(trackingStatus: TrackingStatus) {
-    const { settings, mirrorSettings } = settingsStore.getState();
-    if (trackingStatus !== settings.trackingStatus) await mirrorSettings({ trackingStatus });
+    const { settings, syncExternalSettings } = settingsStore.getState();
+    if (trackingStatus !== settings.trackingStatus) await syncExternalSettings({ trackingStatus });
   }
 
   return createStore<TrackingState>((set, get) => ({

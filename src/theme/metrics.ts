@@ -1,4 +1,4 @@
-export const SPACING = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
+export const SPACING = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20 } as const;
 
 export const RADII = { control: 12, card: 16, summaryCard: 20, sheet: 24, pill: 999 } as const;
 

@@ -89,7 +89,7 @@ describe('5. Clamping', () => {
 
 describe('6. Save and reopen', () => {
   it('opens the plan with the same inputs after an offline relaunch', async () => {
-    const app = await renderApp({ scenario: { price: 'offline', ad: 'failed' } });
+    const app = await renderApp({ scenario: { entitlement: 'neverResolves', ad: 'failed' } });
     await enterFieldValue('Monthly amount', '15000');
     await enterFieldValue('Years', '15');
     await savePlan('House Fund');

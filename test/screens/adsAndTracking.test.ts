@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { createTrackedSips } from '../support/factories';
 import {
   advanceTime,
   createTestApp,
-  emitMockedEvent,
   launchApp,
   relaunchApp,
   renderApp,
@@ -21,6 +20,12 @@ import {
 
 const WITH_DIALOG = { scenario: { tracking: 'dialog' } };
 
+function showKeyboard() {
+  for (const [eventName, listener] of KeyboardEvents.addListener.mock.calls) {
+    if (eventName === 'keyboardWillShow') act(listener);
+  }
+}
+
 async function answerPrompt(buttonName, options = {}) {
   const app = await renderApp({ ...WITH_DIALOG, ...options });
   await advanceTime(1_500);
@@ -29,14 +34,17 @@ async function answerPrompt(buttonName, options = {}) {
 }
 
 describe('the banner', () => {
-  it.each(['failed', 'timeout', 'noAnswer'])('collapses when a reload ends in %s', async (ad) => {
-    const { scenario } = await renderApp();
-    scenario.ad = ad;
+  it.each(['failed', 'timeout', 'neverResolves'])(
+    'collapses when a reload ends in %s',
+    async (ad) => {
+      const { scenario } = await renderApp();
+      scenario.ad = ad;
 
-    await advanceTime(65_000);
+      await advanceTime(65_000);
 
-    expect(queryBanner()).toBeNull();
-  });
+      expect(queryBanner()).toBeNull();
+    },
+  );
 
   it('is never loaded for a Pro user', async () => {
     const app = createTestApp({ settings: { isPro: true } });
@@ -50,7 +58,7 @@ describe('the banner', () => {
   it('hides while the keyboard is open', async () => {
     await renderApp();
 
-    emitMockedEvent(KeyboardEvents.addListener, 'keyboardWillShow');
+    showKeyboard();
 
     expect(queryBanner()).toBeNull();
   });
@@ -61,7 +69,7 @@ describe('the banner', () => {
   ])('after %s shows a user with 3 SIPs "%s"', async (answer, expectedAd) => {
     await answerPrompt(answer, { trackedSips: createTrackedSips(3) });
 
-    expect(screen.getByText(expectedAd)).toBeVisible();
+    expect(getButton(`Ad: ${expectedAd}. Get Pro`)).toBeVisible();
   });
 
   it('explains why it was chosen', async () => {
@@ -85,6 +93,15 @@ describe('the tracking prompt', () => {
   it('waits while a slider is held', async () => {
     await renderApp(WITH_DIALOG);
     moveSlider('Years', 5);
+
+    await advanceTime(5_000);
+
+    expect(queryButton('Allow')).toBeNull();
+  });
+
+  it('waits while the user is typing', async () => {
+    await renderApp(WITH_DIALOG);
+    showKeyboard();
 
     await advanceTime(5_000);
 

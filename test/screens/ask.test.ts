@@ -10,7 +10,6 @@ import {
   openTab,
   pressButton,
   pressElement,
-  queryButton,
   toggleSwitch,
   typeInField,
 } from '../support/userActions';
@@ -77,6 +76,14 @@ describe('a question', () => {
     expect(getButton('Send')).toBeDisabled();
   });
 
+  it('leaves the box once it is sent', async () => {
+    await renderAsk();
+
+    await askQuestion(WHAT_IF);
+
+    expect(getField('Your question')).toHaveDisplayValue('');
+  });
+
   it('is sent once on a double tap', async () => {
     const { readStored } = await renderAsk();
 
@@ -107,7 +114,7 @@ describe('a question', () => {
   });
 
   it('offers Retry after the app was closed before the answer', async () => {
-    const app = await renderAsk({ reply: 'noAnswer' });
+    const app = await renderAsk({ reply: 'neverResolves' });
     await askQuestion(WHAT_IF);
 
     await relaunchApp(app);
@@ -194,7 +201,7 @@ describe('the model', () => {
 
     await pressButton('Download the model');
 
-    expect(queryButton('Download the model')).toBeNull();
+    expect(screen.queryByText(/^The AI model/)).toBeNull();
   });
 
   it('offers the download again after a failure', async () => {

@@ -38,6 +38,12 @@ describe('typing', () => {
     expect(screen.getByText(expectedNote)).toBeVisible();
   });
 
+  it('stays at the maximum while the rest of "50 lakh" is typed', async () => {
+    await enterFieldValue('Monthly amount', '50 l', '1000000a');
+
+    expect(getField('Monthly amount')).toHaveDisplayValue('₹10,00,000');
+  });
+
   it('restores the value at focus when the text is backspaced away', async () => {
     await enterFieldValue('Monthly amount', '500', '50', '5', '');
 

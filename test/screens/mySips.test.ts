@@ -35,6 +35,8 @@ describe('the list', () => {
     [{ startDate: '2027-01-08' }, '₹2,000 a month · First instalment today'],
     [{ startDate: '2027-06-01' }, '₹2,000 a month · Starts 1 Jun 2027'],
     [{ startDate: '2025-12-01', stepUpPct: 10 }, '₹2,200 a month · 14 of 120 instalments'],
+    [STALE_VALUE, 'Value and gain as of 1 Oct 2026'],
+    [{ startDate: '2015-01-08' }, 'Horizon ended in Jan 2025'],
     [{ stopDate: '2026-10-01' }, 'Stopped from 1 Oct 2026 · 3 instalments'],
   ])('describes %j as "%s"', async (sip, expected) => {
     await renderList(sip);
@@ -123,10 +125,13 @@ describe('the detail view', () => {
     expect(screen.getByLabelText('Invested: ₹6,000')).toBeVisible();
   });
 
-  it('refuses a stop date before the start', async () => {
-    await renderDetail();
+  it.each([
+    ['before the start', '2026-07-07', {}],
+    ['that leaves a value with no instalment', '2026-07-08', STALE_VALUE],
+  ])('refuses a stop date %s', async (_, date, sip) => {
+    await renderDetail(sip);
     await pressButton('Mark as stopped');
-    await pickDate('Stop date', '2026-07-07');
+    await pickDate('Stop date', date);
 
     await pressButton('Save stop date');
 

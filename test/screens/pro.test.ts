@@ -29,7 +29,7 @@ async function renderPaywall(scenario = {}) {
 
 describe('the Paywall', () => {
   it('cannot sell before the price has loaded', async () => {
-    await renderPaywall({ price: 'noAnswer' });
+    await renderPaywall({ price: 'neverResolves' });
 
     expect(getButton('Getting the price…')).toBeDisabled();
   });
@@ -116,12 +116,12 @@ it.each([
 
 describe('the entitlement check', () => {
   it('does not delay the first screen', async () => {
-    await renderApp({ scenario: { entitlement: 'noAnswer' } });
+    await renderApp({ scenario: { entitlement: 'neverResolves' } });
 
     expect(getHeadline()).toBeVisible();
   });
 
-  it.each(['unknown', 'pending', 'noAnswer'])(
+  it.each(['unknown', 'pending', 'neverResolves'])(
     'keeps the last status on %s',
     async (entitlement) => {
       const { readStored } = await renderApp({ settings: PRO_SETTINGS, scenario: { entitlement } });

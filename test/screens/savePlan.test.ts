@@ -109,10 +109,15 @@ describe('a reopened plan', () => {
     expect(getField('Inflation (p.a.)')).toHaveDisplayValue('4.5%');
   });
 
-  it('shows its name without Update until it is edited', async () => {
+  it('shows its name', async () => {
     await reopenPlan();
 
     expect(screen.getByRole('heading', { name: 'House Fund' })).toBeVisible();
+  });
+
+  it('offers no Update until it is edited', async () => {
+    await reopenPlan();
+
     expect(queryButton('Update')).toBeNull();
   });
 

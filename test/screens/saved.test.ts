@@ -78,7 +78,7 @@ describe('deleting', () => {
     expect(await readStored('savedPlans')).toContainEqual(plan);
   });
 
-  it('cannot be undone after the next addition', async () => {
+  it('stops offering Undo at the next addition', async () => {
     await renderSaved();
     await deletePlan();
     await openTab('Calculate');

@@ -14,7 +14,7 @@ for (const model of ['available', 'notEligible', 'optInRequired', 'downloadable'
 for (const [state, scenario, question] of [
   ['answer', { entitlement: 'active' }, 'What if I put in 10k for 20 years instead?'],
   ['quick-answer', { model: 'notEligible', data: 'sample' }, 'How are my SIPs doing?'],
-  ['thinking', { reply: 'noAnswer' }, 'When do I reach ₹1 Cr?'],
+  ['thinking', { reply: 'neverResolves' }, 'When do I reach ₹1 Cr?'],
   ['failed', { reply: 'timeout' }, 'Any tips to stay calm?'],
 ]) {
   captureState(`ask-${state}`, scenario, async (page) => {
@@ -30,9 +30,9 @@ captureState('sheet-model-opt-in', { model: 'optInRequired' }, async (page) => {
 
 for (const [state, scenario, buttonName] of [
   ['offer', {}],
-  ['price-loading', { price: 'noAnswer' }],
+  ['price-loading', { price: 'neverResolves' }],
   ['price-unavailable', { price: 'offline' }],
-  ['in-progress', { purchase: 'noAnswer' }, /^Get Pro for/],
+  ['in-progress', { purchase: 'neverResolves' }, /^Get Pro for/],
   ['pending', { purchase: 'pending' }, /^Get Pro for/],
   ['cancelled', { purchase: 'cancelled' }, /^Get Pro for/],
   ['offline', { purchase: 'offline' }, /^Get Pro for/],

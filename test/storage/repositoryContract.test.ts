@@ -159,7 +159,7 @@ describe.each([
   });
 
   describe('deleteAllData', () => {
-    const mirroredSettings = {
+    const externalSettings = {
       isPro: true,
       proCheckedAt: '2027-01-01T00:00:00.000Z',
       trackingStatus: 'denied',
@@ -169,7 +169,7 @@ describe.each([
       await repository.insertSavedPlan(createSavedPlan(), Infinity);
       await repository.insertTrackedSip(createTrackedSip(), Infinity);
       await repository.insertChatMessages([createChatMessage()]);
-      await repository.updateSettings({ ...mirroredSettings, defaultYears: 25 });
+      await repository.updateSettings({ ...externalSettings, defaultYears: 25 });
       await repository.deleteAllData();
     });
 
@@ -183,7 +183,7 @@ describe.each([
     });
 
     it('keeps the settings that mirror the store and the system', async () => {
-      expect(await readStored('settings')).toMatchObject(mirroredSettings);
+      expect(await readStored('settings')).toMatchObject(externalSettings);
     });
   });
 

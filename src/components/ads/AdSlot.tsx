@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { logError } from '../../lib/logError';
-import { resolveWithin } from '../../lib/timeout';
+import { resolveWithTimeout } from '../../lib/timeout';
 import { useServices, useSetting } from '../../state/AppContext';
 
 const LOAD_TIMEOUT_MS = 5_000;
@@ -15,7 +15,7 @@ function LoadedAd({ isPersonalised }: { isPersonalised: boolean }) {
   useEffect(() => {
     if (!isAppActive) return;
     async function loadAd() {
-      const loading = resolveWithin(adBanner.load(isPersonalised), LOAD_TIMEOUT_MS, 'timeout');
+      const loading = resolveWithTimeout(adBanner.load(isPersonalised), LOAD_TIMEOUT_MS, 'timeout');
       setIsLoaded((await loading.catch(logError)) === 'loaded');
     }
     void loadAd();

@@ -12,6 +12,9 @@ import { Paragraph } from '../sheets/Paragraph';
 import { Sheet } from '../sheets/Sheet';
 import { useOpenSheet } from '../sheets/SheetHost';
 
+/** Above this the headline would make the banner several lines tall. */
+const MAX_HEADLINE_FONT_SCALE = 1.5;
+
 interface HouseAdProps {
   isPersonalised: boolean;
   rotationIndex: number;
@@ -41,7 +44,7 @@ export function HouseAd({ isPersonalised, rotationIndex }: HouseAdProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const { isCompact, isStacked } = useLayout();
+  const { isCompact, fontScale } = useLayout();
   const savedPlanCount = usePlans((state) => state.rows.length);
   const trackedSipCount = useSips((state) => state.rows.length);
   const headline = selectHouseAd(
@@ -63,7 +66,7 @@ export function HouseAd({ isPersonalised, rotationIndex }: HouseAdProps) {
         onPress={() => navigation.navigate('Paywall')}
         style={styles.content}
       >
-        {!isStacked && (
+        {fontScale <= MAX_HEADLINE_FONT_SCALE && (
           <AppText
             variant={isCompact ? 'caption' : 'small'}
             color="secondaryText"

@@ -1,5 +1,5 @@
 import { useContext, useRef } from 'react';
-import { ScrollLockContext } from '../shared/Screen';
+import { ScrollLockContext } from '../shared/ScreenScrollView';
 
 /** A chart's `interaction`. The screen keeps scrolling until the finger has moved sideways. */
 export function useScrubbing(onSelect: ((index: number) => void) | undefined) {

@@ -17,7 +17,7 @@ function createLoop(
   };
 }
 
-/** A drop keeps its volume: it narrows as it stretches. */
+/** `stretch` is the vertical scale. The horizontal scale offsets it. */
 function createKeyframe(stretch: number, rotationDegrees = 0, translateY = 0) {
   return {
     transform: [

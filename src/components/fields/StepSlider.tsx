@@ -5,7 +5,7 @@ import { throttle } from 'throttle-debounce';
 import { findNearestStepIndex, findNextStep, findPreviousStep } from '../../lib/sliderSteps';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
-import { commitFocusedField } from '../shared/focus';
+import { commitFocusedField } from './focusedField';
 
 const RECALCULATION_INTERVAL_MS = 16;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -38,6 +38,7 @@ export function StepSlider(props: StepSliderProps) {
 
   function stepValue({ nativeEvent }: AccessibilityActionEvent) {
     const findStep = nativeEvent.actionName === 'increment' ? findNextStep : findPreviousStep;
+    commitFocusedField();
     onCommit(findStep(steps, value));
   }
 

@@ -4,7 +4,7 @@ import { type FieldResolution, resolveFieldText } from '../../lib/fieldInput';
 import { parseNumericInput } from '../../lib/format/numericInput';
 import { formatQuantity } from '../../lib/format/quantities';
 import type { InputLimit } from '../../lib/limits';
-import { registerFocusedField } from '../shared/focus';
+import { registerFocusedField } from './focusedField';
 
 export interface NumberInputOptions {
   value: number;
@@ -18,6 +18,7 @@ export interface NumberInputOptions {
 interface Draft {
   text: string;
   valueAtFocus: number;
+  isClamped?: boolean;
   selection?: TextInputProps['selection'];
 }
 
@@ -38,12 +39,19 @@ export function useNumberInput({ value, limit, onChange, onCommit }: NumberInput
   }
 
   function changeText(text: string) {
+    // The rest of "50 lakh" arrives after "50 l" has been clamped.
+    if (draft?.isClamped && text.startsWith(draft.text)) return;
+
     const valueAtFocus = draft?.valueAtFocus ?? value;
     const typedValue = parseNumericInput(text);
     const resolved = resolveFieldText(text, limit, valueAtFocus);
     const isAboveMaximum = typedValue !== null && typedValue > limit.max;
 
-    setDraft({ text: isAboveMaximum ? String(limit.max) : text, valueAtFocus });
+    setDraft({
+      text: isAboveMaximum ? String(limit.max) : text,
+      valueAtFocus,
+      isClamped: isAboveMaximum,
+    });
     setResolution(isAboveMaximum ? resolved : null);
     // A value below the minimum may be the start of a longer number.
     if (typedValue !== null && typedValue >= limit.min) onChange?.(resolved.value);

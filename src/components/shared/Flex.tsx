@@ -8,11 +8,15 @@ interface FlexProps extends ViewProps {
   fill?: boolean;
 }
 
+interface RowProps extends FlexProps {
+  wrap?: boolean;
+}
+
 export function Column({ gap, fill, style, ...viewProps }: FlexProps) {
   return <View {...viewProps} style={[gap && { gap: SPACING[gap] }, fill && styles.fill, style]} />;
 }
 
-export function Row({ wrap, style, ...props }: FlexProps & { wrap?: boolean }) {
+export function Row({ wrap, style, ...props }: RowProps) {
   return <Column {...props} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
@@ -22,8 +26,8 @@ export function SpreadRow({ style, ...props }: FlexProps) {
 }
 
 /** A row that becomes a column when the text is large. */
-export function ReflowRow(props: FlexProps) {
-  return useLayout().isStacked ? <Column {...props} /> : <Row {...props} />;
+export function ReflowRow({ wrap, ...props }: RowProps) {
+  return useLayout().isStacked ? <Column {...props} /> : <Row wrap={wrap} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -24,8 +24,8 @@ export function InfoRow({ icon, tone, title, subtitle, trailing }: InfoRowProps)
   return (
     <Row fill gap="sm" style={styles.row}>
       {hasRoomForIcon && <IconTile name={icon} tone={tone} />}
-      <ReflowRow fill gap="xs">
-        <Column fill>
+      <ReflowRow wrap gap="xs" style={styles.content}>
+        <Column fill style={!isStacked && styles.text}>
           <AppText weight="semibold" color={tone === 'error' ? 'error' : 'bodyText'}>
             {title}
           </AppText>
@@ -80,4 +80,7 @@ export function DetailRow({ label, value, valueColor, note }: DetailRowProps) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
+  content: { flex: 1 },
+  // A very long amount moves to its own line instead of squeezing the title.
+  text: { flexBasis: 110 },
 });

@@ -1,15 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ComponentProps, createContext, type ReactNode, useContext, useState } from 'react';
-import { View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
-
-/** Keeps a field's note or slider in view above the keyboard. */
-const KEYBOARD_CLEARANCE = 72;
 
 export function BackgroundGradient({ top }: { top: number }) {
   return (
@@ -56,39 +52,6 @@ export function Screen({ header, footer, children }: ScreenProps) {
         </View>
       )}
     </View>
-  );
-}
-
-/** The `contentContainerStyle` of a screen's list or scroll view. */
-export function useContentStyle(): ViewStyle {
-  return {
-    flexGrow: 1,
-    gap: SPACING.sm,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.lg,
-    paddingHorizontal: useLayout().sideMargin,
-  };
-}
-
-/** Lets a child suspend the scrolling of its `ScreenScrollView` during a gesture. */
-export const ScrollLockContext = createContext<(isLocked: boolean) => void>(() => {});
-
-export function ScreenScrollView({
-  contentContainerStyle,
-  ...props
-}: ComponentProps<typeof KeyboardAwareScrollView>) {
-  const [isLocked, setIsLocked] = useState(false);
-  return (
-    <ScrollLockContext value={setIsLocked}>
-      <KeyboardAwareScrollView
-        disableScrollOnKeyboardHide
-        scrollEnabled={!isLocked}
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[useContentStyle(), contentContainerStyle]}
-        {...props}
-      />
-    </ScrollLockContext>
   );
 }
 

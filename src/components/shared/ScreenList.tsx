@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
-import { useContentStyle } from './Screen';
+import { useContentStyle } from './ScreenScrollView';
 
 /** In screen heights. The default of 21 renders rows that a phone is slow to draw. */
 const WINDOW_SIZE = 5;

@@ -10,7 +10,7 @@ import { createAnimatedComponent } from 'react-native-reanimated';
 import { spellOutUnits } from '../../lib/format/rupees';
 import { DURATIONS_MS } from '../../theme/metrics';
 import { useIsMotionReduced } from '../../theme/ReducedMotionContext';
-import { recordPressedControl } from './focus';
+import { recordPressedControl } from './screenReaderFocus';
 
 const AnimatedPressable = createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;

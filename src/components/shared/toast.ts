@@ -7,22 +7,35 @@ export interface ToastAction {
   onPress(): void;
 }
 
-function createToastOptions(message: string, action?: ToastAction) {
-  const visibilityTime = action ? DURATIONS_MS.toastWithAction : DURATIONS_MS.toast;
-  return { text1: message, props: { action }, visibilityTime };
+let latestToastId = 0;
+
+function presentToast(type: 'info' | 'error', message: string, action?: ToastAction): () => void {
+  latestToastId += 1;
+  const toastId = latestToastId;
+  Toast.show({
+    type,
+    // An error stays clear of the form and the keyboard, which remain open after a failure.
+    position: type === 'error' ? 'top' : 'bottom',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? DURATIONS_MS.toastWithAction : DURATIONS_MS.toast,
+  });
+  return () => {
+    if (toastId === latestToastId) Toast.hide();
+  };
 }
 
-export function showToast(message: string, action?: ToastAction): void {
-  Toast.show({ type: 'info', position: 'bottom', ...createToastOptions(message, action) });
+/** Returns a function that hides this toast, unless another has replaced it. */
+export function showToast(message: string, action?: ToastAction): () => void {
+  return presentToast('info', message, action);
 }
 
 export function showSuccessToast(message: string): void {
   playHaptic('success');
-  showToast(message);
+  presentToast('info', message);
 }
 
-/** Shown at the top, clear of the form and the keyboard that stay open after a failure. */
 export function showErrorToast(message: string, action?: ToastAction): void {
   playHaptic('failure');
-  Toast.show({ type: 'error', position: 'top', ...createToastOptions(message, action) });
+  presentToast('error', message, action);
 }

@@ -9,6 +9,12 @@ export function PrivacySheet() {
         Boond has no account and no server. Your plans, SIPs and questions are stored on this phone,
         and Boond sends them nowhere unless you share a card, a table or a backup.
       </Paragraph>
+      {Platform.OS === 'ios' && (
+        <Paragraph title="iPhone backups">
+          If you back up this iPhone to iCloud or a computer, iOS includes Boond’s data. You can
+          leave Boond out in your iCloud Backup settings.
+        </Paragraph>
+      )}
       <Paragraph title="Ads">
         The free version shows built-in ads for Boond Pro. If you allow personalised ads, the number
         of plans and SIPs you keep decides which one you see. That choice is made on this phone.

@@ -15,7 +15,7 @@ import { createThemedStyles } from '../../theme/ThemeContext';
 import { Heading } from '../shared/AppText';
 import { IconButton } from '../shared/Button';
 import { Column, Row } from '../shared/Flex';
-import { moveScreenReaderFocus } from '../shared/focus';
+import { moveScreenReaderFocus } from '../shared/screenReaderFocus';
 import { useSheetControls } from './SheetHost';
 
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.sheet };

@@ -10,12 +10,12 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { DURATIONS_MS } from '../../theme/metrics';
+import { commitFocusedField } from '../fields/focusedField';
 import {
-  commitFocusedField,
   type FocusTarget,
   getLastPressedControl,
   moveScreenReaderFocus,
-} from '../shared/focus';
+} from '../shared/screenReaderFocus';
 
 interface ActiveSheet {
   key: number;
@@ -109,6 +109,6 @@ export function SheetHost({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  // Swallows the second half of a double tap.
+  // Blocks touches, so that a double tap cannot repeat the action.
   closing: { pointerEvents: 'box-only' },
 });

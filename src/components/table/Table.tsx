@@ -98,7 +98,7 @@ export function TableHeader({ content, grid }: TableProps) {
             weight="semibold"
             color="secondaryText"
             align="right"
-            style={[styles.title, { fontSize }]}
+            style={[styles.title, { fontSize }, marker !== undefined && styles.wrappingTitle]}
           >
             {title}
           </Caption>
@@ -154,5 +154,6 @@ const useStyles = createThemedStyles(({ colors }) => {
     cells: { gap: COLUMN_GAP },
     trailing: { alignItems: 'flex-end' },
     title: { maxWidth: '100%' },
+    wrappingTitle: { paddingLeft: SPACING.xxs },
   };
 });

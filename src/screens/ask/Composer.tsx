@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { useInputTheme } from '../../components/fields/useInputTheme';
 import { Caption } from '../../components/shared/AppText';
@@ -19,13 +18,11 @@ export function Composer() {
   const inputTheme = useInputTheme();
   const { sideMargin, isStacked } = useLayout();
   const isAnswering = useChat((state) => state.isAnswering);
-  const [text, setText] = useState('');
+  const text = useChat((state) => state.draftText);
+  const setText = useChat((state) => state.setDraftText);
   const typedQuestion = text.trim();
 
-  // Anything typed since the question was sent stays in the box.
-  const sendQuestion = useSendQuestion((question) =>
-    setText((currentText) => (currentText.trim() === question ? '' : currentText)),
-  );
+  const sendQuestion = useSendQuestion();
 
   return (
     <Column gap="xxs" style={[styles.composer, { marginHorizontal: sideMargin }]}>

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useContentStyle } from '../../components/shared/Screen';
+import { useContentStyle } from '../../components/shared/ScreenScrollView';
 import { announceMessage } from '../../hooks/useAnnouncement';
 import { useChat, useStores } from '../../state/AppContext';
 import { SPACING } from '../../theme/metrics';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { commitFocusedField } from '../../components/fields/focusedField';
 import { Button } from '../../components/shared/Button';
 import { Row } from '../../components/shared/Flex';
-import { commitFocusedField } from '../../components/shared/focus';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { useLayout } from '../../hooks/useLayout';
 import { useCappedAction } from '../../hooks/usePaywall';

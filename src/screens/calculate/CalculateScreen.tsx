@@ -3,7 +3,8 @@ import { useScrollToTop } from '@react-navigation/native';
 import { type ComponentRef, useEffect, useRef } from 'react';
 import { Caption } from '../../components/shared/AppText';
 import { Column } from '../../components/shared/Flex';
-import { Screen, ScreenScrollView } from '../../components/shared/Screen';
+import { Screen } from '../../components/shared/Screen';
+import { ScreenScrollView } from '../../components/shared/ScreenScrollView';
 import { ESTIMATES_NOTE } from '../../lib/format/plan';
 import type { TabParamList } from '../../navigation/routes';
 import { ActionButtons } from './ActionButtons';
@@ -20,6 +21,9 @@ import { ResultSummary } from './summary/ResultSummary';
 import { TrackingRequest } from './TrackingRequest';
 import { useScrollPosition } from './useScrollPosition';
 
+/** Tighter than other screens, so that the action buttons fit above the banner. */
+const CONTENT_STYLE = { gap: 10, paddingTop: 4 };
+
 /** Each card is memoized and subscribes to what it shows, so a drag does not render this. */
 export function CalculateScreen({ route }: BottomTabScreenProps<TabParamList, 'Calculate'>) {
   const scrollViewRef = useRef<ComponentRef<typeof ScreenScrollView>>(null);
@@ -35,6 +39,7 @@ export function CalculateScreen({ route }: BottomTabScreenProps<TabParamList, 'C
     <Screen>
       <ScreenScrollView
         ref={scrollViewRef}
+        contentContainerStyle={CONTENT_STYLE}
         onScroll={position.onScroll}
         onLayout={position.onViewportLayout}
       >

@@ -1,10 +1,10 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { commitFocusedField } from '../../components/fields/focusedField';
 import { NumberField, NumberInput } from '../../components/fields/NumberField';
 import { StepSlider } from '../../components/fields/StepSlider';
 import { AppText } from '../../components/shared/AppText';
 import { Card, Divider } from '../../components/shared/Card';
-import { commitFocusedField } from '../../components/shared/focus';
 import { SwitchRow } from '../../components/shared/SwitchRow';
 import { formatQuantity } from '../../lib/format/quantities';
 import { AMOUNT_KINDS, INPUT_LIMITS } from '../../lib/limits';

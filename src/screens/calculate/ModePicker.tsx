@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { commitFocusedField } from '../../components/fields/focusedField';
 import { AppText } from '../../components/shared/AppText';
-import { commitFocusedField } from '../../components/shared/focus';
 import { playHaptic } from '../../components/shared/haptics';
 import { Touchable } from '../../components/shared/Touchable';
 import { useLayout } from '../../hooks/useLayout';

@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/shallow';
+import { commitFocusedField } from '../../components/fields/focusedField';
 import { Caption, Heading } from '../../components/shared/AppText';
 import { Chip, IconButton } from '../../components/shared/Button';
 import { Column, Row } from '../../components/shared/Flex';
-import { commitFocusedField } from '../../components/shared/focus';
 import { Icon } from '../../components/shared/Icon';
 import { showSuccessToast } from '../../components/shared/toast';
 import { useAsyncAction } from '../../hooks/useAsyncAction';

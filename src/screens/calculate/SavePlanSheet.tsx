@@ -5,11 +5,11 @@ import { Notice } from '../../components/shared/Notice';
 import { showSuccessToast } from '../../components/shared/toast';
 import { PlanNameSheet } from '../../components/sheets/PlanNameSheet';
 import { useSheetControls } from '../../components/sheets/SheetHost';
+import { getProjection } from '../../lib/calculations/projection';
 import { describePlanInputs, MODE_LABELS } from '../../lib/format/plan';
 import { formatRupeesShort } from '../../lib/format/rupees';
 import { createPlanDetails } from '../../lib/plans';
 import { useCalculator, usePlans, useStores } from '../../state/AppContext';
-import { getProjection } from '../../state/calculatorStore';
 
 const COMMON_NAMES = ['Retirement', 'New home', 'Education', 'New car', 'Wedding', 'Travel'];
 const SUGGESTION_COUNT = 3;

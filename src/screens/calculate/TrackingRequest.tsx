@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { logError } from '../../lib/logError';
 import { useCalculator, useSetting, useStores } from '../../state/AppContext';
 
@@ -11,7 +12,8 @@ export function TrackingRequest() {
   const isUnasked = useSetting('trackingStatus') === 'unasked';
   const isAppActive = useIsAppActive();
   const isDragging = useCalculator((state) => state.isDragging);
-  const canAsk = isUnasked && isAppActive && !isDragging;
+  const isTyping = useIsKeyboardOpen();
+  const canAsk = isUnasked && isAppActive && !isDragging && !isTyping;
 
   useEffect(() => {
     if (!canAsk) return;

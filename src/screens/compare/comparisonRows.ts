@@ -1,9 +1,8 @@
 import type { TableRow } from '../../components/table/tableLayout';
-import { getPlanDeposits } from '../../lib/calculations/projection';
+import { getPlanDeposits, getProjection } from '../../lib/calculations/projection';
 import { MODE_LABELS } from '../../lib/format/plan';
 import { formatPercent, NO_VALUE } from '../../lib/format/quantities';
 import { formatRupeesShort } from '../../lib/format/rupees';
-import { getProjection } from '../../state/calculatorStore';
 import type { SavedPlan } from '../../types/models';
 
 function formatOptionalAmount(amount: number): string | null {

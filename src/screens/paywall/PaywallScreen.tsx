@@ -5,7 +5,8 @@ import { IconButton } from '../../components/shared/Button';
 import { ListCard } from '../../components/shared/Card';
 import { Column } from '../../components/shared/Flex';
 import { InfoRow } from '../../components/shared/ListRow';
-import { Screen, ScreenScrollView } from '../../components/shared/Screen';
+import { Screen } from '../../components/shared/Screen';
+import { ScreenScrollView } from '../../components/shared/ScreenScrollView';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLayout } from '../../hooks/useLayout';
 import { FREE_CAPS, MAX_COMPARED_PLAN_COUNT } from '../../lib/limits';
@@ -76,6 +77,6 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
 
 const styles = StyleSheet.create({
   closeButton: { position: 'absolute', top: SPACING.xs, right: SPACING.md },
-  content: { paddingBottom: SPACING.sm },
+  content: { justifyContent: 'center', paddingBottom: SPACING.sm },
   introduction: { alignItems: 'center', marginVertical: SPACING.xs },
 });

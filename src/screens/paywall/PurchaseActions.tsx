@@ -35,7 +35,7 @@ export function PurchaseActions() {
   }
 
   function getNotice(): NoticeContent | null {
-    if (result) return describeBillingResult(result);
+    if (result && result.status !== 'pending') return describeBillingResult(result);
     if (isPaymentPending) return PENDING_NOTICE;
     if (price?.status !== 'failed') return null;
     const message = BILLING_FAILURE_MESSAGES[price.reason];

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/shared/EmptyState';
-import { Screen, ScreenScrollView } from '../../components/shared/Screen';
+import { Screen } from '../../components/shared/Screen';
+import { ScreenScrollView } from '../../components/shared/ScreenScrollView';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ThemeProvider } from '../../theme/ThemeContext';
 

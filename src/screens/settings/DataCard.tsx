@@ -1,7 +1,8 @@
+import { commitFocusedField } from '../../components/fields/focusedField';
 import { ListCard } from '../../components/shared/Card';
 import { playHaptic } from '../../components/shared/haptics';
 import { ActionRow } from '../../components/shared/ListRow';
-import { showToast } from '../../components/shared/toast';
+import { showErrorToast, showToast } from '../../components/shared/toast';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -17,10 +18,10 @@ export function DataCard() {
   const openSheet = useOpenSheet();
   const openPaywall = usePaywall();
 
-  const [shareBackup] = useAsyncAction(
-    () => exportBackup(services, stores),
-    'Couldn’t create the backup. Please try again.',
-  );
+  const [shareBackup] = useAsyncAction(() => {
+    commitFocusedField();
+    return exportBackup(services);
+  }, 'Couldn’t create the backup. Please try again.');
 
   function openRestoreSheet(backup: BackupData) {
     const offerPro = () => openPaywall('restore', () => openRestoreSheet(backup));
@@ -36,9 +37,10 @@ export function DataCard() {
   }, 'Couldn’t read that file. Nothing has changed.');
 
   const [deleteEverything] = useAsyncAction(async () => {
-    await deleteAllData(services, stores);
+    const isComplete = await deleteAllData(services, stores);
     playHaptic('deletion');
-    showToast('All data deleted');
+    if (isComplete) showToast('All data deleted');
+    else showErrorToast('Your data is deleted, but some temporary files remain. Please try again.');
   }, 'Couldn’t delete your data. Nothing has changed.');
 
   const deleteConfirmation = (

@@ -1,5 +1,6 @@
 import { TabHeader } from '../../components/shared/Headers';
-import { Screen, ScreenScrollView } from '../../components/shared/Screen';
+import { Screen } from '../../components/shared/Screen';
+import { ScreenScrollView } from '../../components/shared/ScreenScrollView';
 import { AboutCard } from './AboutCard';
 import { AppearanceCard } from './AppearanceCard';
 import { DataCard } from './DataCard';

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
-import { listGrowthPoints } from '../../lib/calculations/projection';
-import { getProjection } from '../../state/calculatorStore';
+import { getProjection, listGrowthPoints } from '../../lib/calculations/projection';
 import type { PlanInputs } from '../../types/models';
 
 // The card's design size. `unit` converts it to points.

@@ -30,7 +30,7 @@ const SERIES: YearSeries[] = [...GROWTH_SERIES, { key: 'today', color: 'mileston
 
 function describeValuation({ value, expectedValue, projectedValue }: Valuation, returnPct: number) {
   const gap = `${formatRupees(Math.abs(value - expectedValue))} ${value < expectedValue ? 'below' : 'above'}`;
-  const position = `Your value is ${gap} the ${formatRupees(expectedValue)} expected at ${formatPercent(returnPct)}.`;
+  const position = `Your value is ${gap} the ${formatRupees(expectedValue)} expected at ${formatPercent(returnPct)}, compounded monthly.`;
   if (projectedValue === null) return position;
   return `${position} From there it could grow to ${formatRupeesShort(projectedValue)}.`;
 }
@@ -47,7 +47,9 @@ export function OutlookCard({ sip, summary }: SipCardProps) {
     (balance, year): YearPoint => ({ year, ...balance, today: null }),
   );
   if (isTodayOnChart) {
-    const today = valuation?.value ?? summary.investedAmount;
+    const isValueCurrent =
+      valuation?.investedAmount === summary.investedAmount && !valuation.isStale;
+    const today = isValueCurrent ? valuation.value : summary.investedAmount;
     points.splice(todayIndex, 0, { year: elapsedYears, value: null, investedAmount: null, today });
   }
 

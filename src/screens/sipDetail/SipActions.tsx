@@ -14,7 +14,7 @@ import { useUpdateSip } from './useUpdateSip';
 function StopSipSheet({ sip }: { sip: TrackedSip }) {
   const [stopDate, setStopDate] = useState(useCurrentDate());
   const [updateSip, isSaving] = useUpdateSip(sip);
-  const error = getStopDateError(stopDate, sip.startDate);
+  const error = getStopDateError(stopDate, sip);
 
   return (
     // Dragging iOS's date wheels would otherwise drag the sheet.

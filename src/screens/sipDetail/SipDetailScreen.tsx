@@ -1,7 +1,8 @@
 import { Caption } from '../../components/shared/AppText';
 import { IconButton } from '../../components/shared/Button';
 import { StackHeader } from '../../components/shared/Headers';
-import { Screen, ScreenScrollView } from '../../components/shared/Screen';
+import { Screen } from '../../components/shared/Screen';
+import { ScreenScrollView } from '../../components/shared/ScreenScrollView';
 import { summarizeTrackedSip } from '../../lib/calculations/trackedSip';
 import { ESTIMATES_NOTE } from '../../lib/format/plan';
 import type { StackScreenProps } from '../../navigation/routes';

@@ -8,6 +8,7 @@ import { XirrLine } from '../../components/shared/XirrLine';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { calculateSipXirr } from '../../lib/calculations/sipTotals';
 import type { SipSummary } from '../../lib/calculations/trackedSip';
+import { MAX_VALUE_AGE_DAYS } from '../../lib/calculations/valuation';
 import { formatDate } from '../../lib/format/dates';
 import { formatPercentChange, NO_VALUE } from '../../lib/format/quantities';
 import { formatRupees, formatRupeesChange } from '../../lib/format/rupees';
@@ -45,7 +46,7 @@ export function ValueCard({ sip, summary }: SipCardProps) {
         <Caption>{describeValueDate(summary, currentDate)}</Caption>
         {valuation?.isStale && (
           <Caption weight="semibold" color="milestoneText">
-            That was over 30 days ago. Time for an update?
+            That was over {MAX_VALUE_AGE_DAYS} days ago. Time for an update?
           </Caption>
         )}
       </Column>

@@ -74,7 +74,7 @@ export function SipFields({ form, ref }: { form: SipForm; ref: Ref<SipFieldsHand
         note={form.notes[field]}
         error={form.getVisibleError(field)}
         onChangeText={(text) => form.changeField(field, text)}
-        onBlur={() => form.leaveField(field)}
+        onBlur={() => form.handleFieldBlur(field)}
         returnKeyType={nextField ? 'next' : 'done'}
         submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={() => nextField && inputs.current.get(nextField)?.focus()}

@@ -48,7 +48,7 @@ export function useSipForm(original: TrackedSip | undefined) {
     changeField(field, String(value), note);
   }
 
-  function leaveField(field: SipField) {
+  function handleFieldBlur(field: SipField) {
     setVisitedFields((fields) => [...fields, field]);
     if (isNumberField(field)) resolveNumberField(field);
   }
@@ -64,7 +64,7 @@ export function useSipForm(original: TrackedSip | undefined) {
     getVisibleError: (field: SipField) =>
       hasSubmitted || visitedFields.includes(field) ? errors[field] : null,
     changeField,
-    leaveField,
+    handleFieldBlur,
     revealErrors: () => setHasSubmitted(true),
   };
 }

@@ -9,6 +9,7 @@ import { ProgressBar } from '../../components/shared/ProgressBar';
 import { StatRow } from '../../components/shared/Stat';
 import { Touchable } from '../../components/shared/Touchable';
 import { summarizeTrackedSip } from '../../lib/calculations/trackedSip';
+import { formatDate, formatMonthYear } from '../../lib/format/dates';
 import { formatPercentChange, NO_VALUE } from '../../lib/format/quantities';
 import { formatRupees, formatRupeesShort } from '../../lib/format/rupees';
 import { describeSipPayment, describeSipProgress } from '../../lib/format/trackedSip';
@@ -32,9 +33,23 @@ export const SipRow = memo(function SipRow({ sip }: { sip: TrackedSip }) {
     ? `current value ${current}, gain ${gain ?? 'unknown'}`
     : 'no current value';
 
+  const notes = [];
+  if (valuation && valuation.investedAmount !== summary.investedAmount) {
+    notes.push(`Value and gain as of ${formatDate(valuation.date)}`);
+  }
+  if (summary.isPastHorizon) notes.push(`Horizon ended in ${formatMonthYear(summary.horizonDate)}`);
+  const spokenParts = [
+    sip.name,
+    subtitle,
+    `invested ${invested}`,
+    spokenValue,
+    `projected ${projected}`,
+    ...notes,
+  ];
+
   return (
     <Touchable
-      accessibilityLabel={`${sip.name}, ${subtitle}, invested ${invested}, ${spokenValue}, projected ${projected}`}
+      accessibilityLabel={spokenParts.join(', ')}
       onPress={() => navigation.navigate('SipDetail', { sipId: sip.id })}
     >
       <Card style={styles.card}>
@@ -55,9 +70,10 @@ export const SipRow = memo(function SipRow({ sip }: { sip: TrackedSip }) {
           stats={[
             { label: 'Invested', value: invested },
             { label: 'Current', value: current ?? NO_VALUE },
-            { label: 'Projected', value: projected },
+            { label: summary.isPastHorizon ? 'At horizon' : 'Projected', value: projected },
           ]}
         />
+        {notes.length > 0 && <Caption>{notes.join(' · ')}</Caption>}
         {summary.nextInstalmentDate && (
           <ProgressBar fraction={paidInstalmentCount / plannedInstalmentCount} />
         )}

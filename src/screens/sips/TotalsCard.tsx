@@ -7,7 +7,7 @@ import { Column, SpreadRow } from '../../components/shared/Flex';
 import { StatRow } from '../../components/shared/Stat';
 import { XirrLine } from '../../components/shared/XirrLine';
 import { calculateSipTotals, type SipTotals } from '../../lib/calculations/sipTotals';
-import { formatPercentChange, NO_VALUE } from '../../lib/format/quantities';
+import { formatCount, formatPercentChange, NO_VALUE } from '../../lib/format/quantities';
 import { formatRupees, formatRupeesShort } from '../../lib/format/rupees';
 import { useCurrentDate } from '../../state/AppContext';
 import { getChangeTone } from '../../theme/tones';
@@ -51,6 +51,11 @@ export function TotalsCard({ sips }: { sips: TrackedSip[] }) {
           { label: 'Projected', value: formatRupeesShort(totals.projectedValue) },
         ]}
       />
+      {totals.pastHorizonCount > 0 && (
+        <Caption>
+          Projected stops at a past horizon for {formatCount(totals.pastHorizonCount, 'SIP')}.
+        </Caption>
+      )}
       {hasValue && (
         <>
           <Divider />

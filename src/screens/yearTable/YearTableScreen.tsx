@@ -2,27 +2,28 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/shared/AppText';
 import { IconButton } from '../../components/shared/Button';
 import { StackHeader } from '../../components/shared/Headers';
-import { Screen, useContentStyle } from '../../components/shared/Screen';
+import { Screen } from '../../components/shared/Screen';
+import { useContentStyle } from '../../components/shared/ScreenScrollView';
 import { TableBody, TableHeader } from '../../components/table/Table';
 import { useGridLayout } from '../../components/table/tableLayout';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLayout } from '../../hooks/useLayout';
+import { getProjection } from '../../lib/calculations/projection';
 import { describePlanInputs, ESTIMATES_NOTE } from '../../lib/format/plan';
 import { formatYearTableCsv } from '../../lib/format/yearTableCsv';
 import { useCalculator, useServices } from '../../state/AppContext';
-import { getProjection } from '../../state/calculatorStore';
 import { SPACING } from '../../theme/metrics';
 import { createYearTable } from './yearTableContent';
 
 /** The table extends into the screen margin so that five columns fit on a phone. */
-const TABLE_OVERHANG = SPACING.xs;
+const TABLE_NEGATIVE_MARGIN = SPACING.xs;
 
 export function YearTableScreen() {
   const { files } = useServices();
   const contentStyle = useContentStyle();
   const inputs = useCalculator((state) => state.inputs);
   const content = createYearTable(inputs);
-  const grid = useGridLayout(content, useLayout().contentWidth + 2 * TABLE_OVERHANG);
+  const grid = useGridLayout(content, useLayout().contentWidth + 2 * TABLE_NEGATIVE_MARGIN);
 
   const [exportCsv] = useAsyncAction(
     () =>
@@ -70,6 +71,6 @@ export function YearTableScreen() {
 
 const styles = StyleSheet.create({
   description: { marginBottom: SPACING.sm },
-  table: { marginHorizontal: -TABLE_OVERHANG },
+  table: { marginHorizontal: -TABLE_NEGATIVE_MARGIN },
   rows: { paddingTop: 0 },
 });

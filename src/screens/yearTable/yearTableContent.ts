@@ -1,8 +1,7 @@
 import type { TableCell, TableContent } from '../../components/table/tableLayout';
 import { findCrossedMilestone } from '../../lib/calculations/milestones';
-import { getPlanDeposits } from '../../lib/calculations/projection';
+import { getPlanDeposits, getProjection } from '../../lib/calculations/projection';
 import { formatRupees, formatRupeesLabel } from '../../lib/format/rupees';
-import { getProjection } from '../../state/calculatorStore';
 import type { PlanInputs } from '../../types/models';
 
 export function createYearTable(inputs: PlanInputs): TableContent {

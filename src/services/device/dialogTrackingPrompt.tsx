@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, useStore } from 'zustand';
 import { ConsentDialog } from '../../components/ads/ConsentDialog';
+import { logError } from '../../lib/logError';
 import { TRACKING_STATUSES, type TrackingStatus } from '../../types/models';
 import type { TrackingPrompt } from '../trackingPrompt';
 
@@ -15,10 +16,12 @@ interface DialogState {
 /** Asks with the app's own dialog, on platforms that have no system prompt. */
 export function createDialogTrackingPrompt(): TrackingPrompt {
   const dialogStore = createStore<DialogState>(() => ({ onAnswer: null }));
+  /** Holds even if it cannot be stored, so that a refusal always takes effect. */
+  let latestAnswer: TrackingStatus | null = null;
 
   return {
     async status() {
-      const storedStatus = await AsyncStorage.getItem(STORAGE_KEY);
+      const storedStatus = latestAnswer ?? (await AsyncStorage.getItem(STORAGE_KEY));
       return TRACKING_STATUSES.find((status) => status === storedStatus) ?? 'unasked';
     },
 
@@ -27,7 +30,8 @@ export function createDialogTrackingPrompt(): TrackingPrompt {
         dialogStore.setState({ onAnswer: resolve });
       });
       dialogStore.setState({ onAnswer: null });
-      await AsyncStorage.setItem(STORAGE_KEY, status);
+      latestAnswer = status;
+      await AsyncStorage.setItem(STORAGE_KEY, status).catch(logError);
       return status;
     },
 

@@ -3,10 +3,13 @@ import { GROWTH_SERIES, YearChart } from '../../../components/charts/YearChart';
 import { Caption, Heading } from '../../../components/shared/AppText';
 import { Card } from '../../../components/shared/Card';
 import { SpreadRow } from '../../../components/shared/Flex';
-import { listGrowthPoints, type YearRow } from '../../../lib/calculations/projection';
+import {
+  getProjection,
+  listGrowthPoints,
+  type YearRow,
+} from '../../../lib/calculations/projection';
 import { formatYears } from '../../../lib/format/quantities';
 import { formatRupeesShort } from '../../../lib/format/rupees';
-import { getProjection } from '../../../state/calculatorStore';
 import type { PlanInputs } from '../../../types/models';
 
 function YearReadout({ row }: { row: YearRow }) {

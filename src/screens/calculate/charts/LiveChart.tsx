@@ -24,20 +24,20 @@ export const LiveChart = memo(function LiveChart({ Chart, getViewportBottom }: L
   useEffect(() => {
     const copyInputs = () => setInputs(calculator.getState().inputs);
     // Redrawing together with a slider move, not on a timer of its own, saves a layout pass.
-    const copyAtIntervals = throttle(DRAG_REDRAW_INTERVAL_MS, copyInputs, { noTrailing: true });
-    const copyAfterPause = debounce(DRAG_REDRAW_INTERVAL_MS, copyInputs);
+    const copyInputsThrottled = throttle(DRAG_REDRAW_INTERVAL_MS, copyInputs, { noTrailing: true });
+    const copyInputsDebounced = debounce(DRAG_REDRAW_INTERVAL_MS, copyInputs);
 
     const unsubscribe = calculator.subscribe(({ isDragging }) => {
       if (!isDragging) {
         copyInputs();
       } else if (top.current < getViewportBottom()) {
-        copyAtIntervals();
-        copyAfterPause();
+        copyInputsThrottled();
+        copyInputsDebounced();
       }
     });
     return () => {
       unsubscribe();
-      copyAfterPause.cancel();
+      copyInputsDebounced.cancel();
     };
   }, [calculator, getViewportBottom]);
 

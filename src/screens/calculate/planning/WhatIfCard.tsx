@@ -1,14 +1,15 @@
+import { commitFocusedField } from '../../../components/fields/focusedField';
 import { ListCard } from '../../../components/shared/Card';
-import { commitFocusedField } from '../../../components/shared/focus';
 import { playHaptic } from '../../../components/shared/haptics';
 import type { IconName } from '../../../components/shared/Icon';
 import { ActionRow } from '../../../components/shared/ListRow';
 import { RowFigure } from '../../../components/shared/RowFigure';
-import { showToast } from '../../../components/shared/toast';
+import { useDoubleTapCheck } from '../../../hooks/useDoubleTapCheck';
 import { listWhatIfs, type WhatIfKind } from '../../../lib/calculations/whatIf';
 import { formatRupees, formatRupeesChange, formatRupeesShort } from '../../../lib/format/rupees';
 import { useStores } from '../../../state/AppContext';
 import type { PlanInputs } from '../../../types/models';
+import { useCalculatorUndo } from './useCalculatorUndo';
 
 const ICONS: Record<WhatIfKind, IconName> = {
   stepUp: 'trending-up-outline',
@@ -18,10 +19,20 @@ const ICONS: Record<WhatIfKind, IconName> = {
 
 export function WhatIfCard({ inputs }: { inputs: PlanInputs }) {
   const { calculator } = useStores();
+  const offerUndo = useCalculatorUndo();
+  const isDoubleTap = useDoubleTapCheck();
   const isGoal = inputs.mode === 'goal';
   const formatAmount = isGoal ? formatRupees : formatRupeesShort;
 
+  function describeDifference(kind: WhatIfKind, difference: number): string {
+    if (difference === 0) return 'No change';
+    const change = formatRupeesChange(difference, formatAmount);
+    if (!isGoal) return change;
+    return `${change} ${kind === 'stepUp' ? 'to start' : 'a month'}`;
+  }
+
   function applyWhatIf(kind: WhatIfKind) {
+    if (isDoubleTap()) return;
     // A field that is still being edited can be ahead of the inputs that this card shows.
     commitFocusedField();
     const snapshot = calculator.getState();
@@ -30,18 +41,14 @@ export function WhatIfCard({ inputs }: { inputs: PlanInputs }) {
 
     snapshot.replaceInputs(whatIf.inputs);
     playHaptic('selection');
-    showToast(`Applied: ${whatIf.title}`, {
-      label: 'Undo',
-      onPress: () => snapshot.restoreSnapshot(snapshot),
-    });
+    offerUndo(`Applied: ${whatIf.title}`, snapshot);
   }
 
   return (
     <ListCard>
       {listWhatIfs(inputs).map(({ kind, title, amount, difference, isImprovement }) => {
-        const change = formatRupeesChange(difference, formatAmount);
-        const goalUnit = kind === 'stepUp' ? 'to start' : 'a month';
-        const caption = isGoal ? `${change} ${goalUnit}` : change;
+        const caption = describeDifference(kind, difference);
+
         return (
           <ActionRow
             key={kind}

@@ -1,7 +1,6 @@
 import { FittedFigure, type FittedFigureProps } from '../../../components/shared/FittedFigure';
-import type { Projection } from '../../../lib/calculations/projection';
+import { getProjection, type Projection } from '../../../lib/calculations/projection';
 import { useCalculator } from '../../../state/AppContext';
-import { getProjection } from '../../../state/calculatorStore';
 import type { PlanInputs } from '../../../types/models';
 
 type TextSelector = (inputs: PlanInputs, projection: Projection) => string;

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { debounce } from 'throttle-debounce';
 import { Companion } from '../../../components/companion/Companion';
 import type { CompanionMood } from '../../../components/companion/moods';
+import { getProjection } from '../../../lib/calculations/projection';
 import { useStores } from '../../../state/AppContext';
-import { getProjection } from '../../../state/calculatorStore';
 import type { PlanInputs } from '../../../types/models';
 import { useMilestoneEffects } from '../useMilestoneEffects';
 

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { announceMessage } from '../../../hooks/useAnnouncement';
+import { getProjection } from '../../../lib/calculations/projection';
 import { describeResult } from '../../../lib/format/result';
 import { useStores } from '../../../state/AppContext';
-import { getProjection } from '../../../state/calculatorStore';
 
 /** Speaks the result once an edit has settled, not on every frame of a drag. */
 export function useResultAnnouncement(): void {

@@ -2,7 +2,7 @@ import type {
   GenerationResult,
   LanguageModelModule,
 } from '../../../../modules/on-device-assistant';
-import { resolveWithin } from '../../../lib/timeout';
+import { resolveWithTimeout } from '../../../lib/timeout';
 import type { AssistantAvailability, AssistantReply } from '../../assistant';
 import { getFailureReason } from './modelCodes';
 
@@ -16,7 +16,9 @@ const REJECTED: GenerationResult = { code: 'rejected' };
 export function waitForAvailability(
   request: Promise<AssistantAvailability>,
 ): Promise<AssistantAvailability> {
-  return resolveWithin(request, AVAILABILITY_TIMEOUT_MS, 'notEligible').catch(() => 'notEligible');
+  return resolveWithTimeout(request, AVAILABILITY_TIMEOUT_MS, 'notEligible').catch(
+    () => 'notEligible',
+  );
 }
 
 /** Returns a function that generates one reply at a time and never rejects. */
@@ -30,7 +32,7 @@ export function createReplyGenerator(
 
     const request = model.generateText(prompt).catch(() => REJECTED);
     isGenerating = true;
-    const result = await resolveWithin(request, GENERATION_TIMEOUT_MS, null);
+    const result = await resolveWithTimeout(request, GENERATION_TIMEOUT_MS, null);
     isGenerating = false;
 
     if (result === null) {

@@ -2,7 +2,7 @@ import type {
   GenerationResult,
   MlKitAssistantModule,
 } from '../../../../modules/on-device-assistant';
-import { resolveWithin } from '../../../lib/timeout';
+import { resolveWithTimeout } from '../../../lib/timeout';
 import type { Assistant, AssistantAvailability } from '../../assistant';
 import type { FlagStorage } from '../../flagStorage';
 import { createReplyGenerator, waitForAvailability } from './languageModel';
@@ -53,7 +53,9 @@ export function createMlKitAssistant(
     const request = openClientIfOptedIn()
       .then((isOpen) => isOpen && nativeModule.downloadModel())
       .catch(() => false);
-    return (await resolveWithin(request, DOWNLOAD_TIMEOUT_MS, false)) ? 'downloaded' : 'failed';
+    return (await resolveWithTimeout(request, DOWNLOAD_TIMEOUT_MS, false))
+      ? 'downloaded'
+      : 'failed';
   }
 
   return {

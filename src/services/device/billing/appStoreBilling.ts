@@ -3,7 +3,7 @@ import type {
   AppStoreResult,
   AppStoreTransaction,
 } from '../../../../modules/store-billing';
-import { resolveWithin } from '../../../lib/timeout';
+import { resolveWithTimeout } from '../../../lib/timeout';
 import type {
   Billing,
   Entitlement,
@@ -14,7 +14,7 @@ import type {
 import { createFailure, getEntitlement } from './appStoreResults';
 import { PRO_PRODUCT_ID, REQUEST_TIMEOUT_MS } from './constants';
 import { createEntitlementEmitter } from './entitlementEmitter';
-import { resolveWithinForegroundTime } from './foregroundTimeout';
+import { resolveWithTimeoutForegroundTime } from './foregroundTimeout';
 import { createSingleFlight } from './singleFlight';
 
 /** Long, because iOS does not guarantee that a StoreKit sheet deactivates the app. */
@@ -29,7 +29,7 @@ interface TransactionsResult {
 }
 
 function waitForSheet(request: Promise<AppStoreResult>): Promise<AppStoreResult> {
-  return resolveWithinForegroundTime(request, SHEET_FOREGROUND_TIMEOUT_MS, TIMED_OUT);
+  return resolveWithTimeoutForegroundTime(request, SHEET_FOREGROUND_TIMEOUT_MS, TIMED_OUT);
 }
 
 export function createAppStoreBilling(nativeModule: AppStoreBillingModule): Billing {
@@ -47,7 +47,11 @@ export function createAppStoreBilling(nativeModule: AppStoreBillingModule): Bill
       (transactions) => ({ code: 'success', transactions }),
       () => REJECTED,
     );
-    const result = await resolveWithin<TransactionsResult>(request, REQUEST_TIMEOUT_MS, TIMED_OUT);
+    const result = await resolveWithTimeout<TransactionsResult>(
+      request,
+      REQUEST_TIMEOUT_MS,
+      TIMED_OUT,
+    );
     result.transactions?.forEach(finishIfVerified);
     return result;
   }
@@ -68,7 +72,7 @@ export function createAppStoreBilling(nativeModule: AppStoreBillingModule): Bill
 
   async function getPrice(): Promise<PriceResult> {
     const request = nativeModule.queryProduct(PRO_PRODUCT_ID).catch(() => REJECTED);
-    const { code, displayPrice } = await resolveWithin(request, REQUEST_TIMEOUT_MS, TIMED_OUT);
+    const { code, displayPrice } = await resolveWithTimeout(request, REQUEST_TIMEOUT_MS, TIMED_OUT);
     if (code !== 'success') return createFailure(code);
     if (!displayPrice) return { status: 'failed', reason: 'productUnavailable' };
     return { status: 'loaded', displayPrice };

@@ -1,10 +1,10 @@
 import { AppState } from 'react-native';
 
 /**
- * Like `resolveWithin`, but `timeoutMs` must pass with the app continuously active. A store sheet
+ * Like `resolveWithTimeout`, but `timeoutMs` must pass with the app continuously active. A store sheet
  * or a payment app deactivates the app, so the user can take any length of time there.
  */
-export function resolveWithinForegroundTime<T>(
+export function resolveWithTimeoutForegroundTime<T>(
   promise: Promise<T>,
   timeoutMs: number,
   timeoutValue: T,

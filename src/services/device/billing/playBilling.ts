@@ -9,7 +9,7 @@ import type {
 } from '../../billing';
 import { PRO_PRODUCT_ID } from './constants';
 import { createEntitlementEmitter } from './entitlementEmitter';
-import { resolveWithinForegroundTime } from './foregroundTimeout';
+import { resolveWithTimeoutForegroundTime } from './foregroundTimeout';
 import { acknowledgePurchases, isOnline, TIMED_OUT, waitForResult } from './playRequests';
 import {
   getEntitlement,
@@ -57,7 +57,11 @@ export function createPlayBilling(nativeModule: PlayBillingModule): Billing {
     try {
       const launchResult = await waitForResult(nativeModule.launchBillingFlow(PRO_PRODUCT_ID));
       if (launchResult.responseCode !== ResponseCode.OK) return launchResult;
-      return await resolveWithinForegroundTime(sheetResult, SHEET_FOREGROUND_TIMEOUT_MS, TIMED_OUT);
+      return await resolveWithTimeoutForegroundTime(
+        sheetResult,
+        SHEET_FOREGROUND_TIMEOUT_MS,
+        TIMED_OUT,
+      );
     } finally {
       resolveSheetResult = null;
     }

@@ -1,5 +1,5 @@
 import type { PlayBillingModule, PlayResult } from '../../../../modules/store-billing';
-import { resolveWithin } from '../../../lib/timeout';
+import { resolveWithTimeout } from '../../../lib/timeout';
 import { REQUEST_TIMEOUT_MS } from './constants';
 import {
   getProPurchases,
@@ -15,12 +15,12 @@ const REJECTED: PlayResult = { responseCode: ResponseCode.ERROR };
 
 /** Reports a timeout or a rejection of `request` as a response code. */
 export function waitForResult(request: Promise<PlayResult>): Promise<PlayResult> {
-  return resolveWithin(request, REQUEST_TIMEOUT_MS, TIMED_OUT).catch(() => REJECTED);
+  return resolveWithTimeout(request, REQUEST_TIMEOUT_MS, TIMED_OUT).catch(() => REJECTED);
 }
 
 export function isOnline(nativeModule: PlayBillingModule): Promise<boolean> {
   const request = nativeModule.isNetworkValidated().catch(() => false);
-  return resolveWithin(request, REQUEST_TIMEOUT_MS, false);
+  return resolveWithTimeout(request, REQUEST_TIMEOUT_MS, false);
 }
 
 async function acknowledgeWithRetries(nativeModule: PlayBillingModule, purchaseToken: string) {

@@ -1,5 +1,6 @@
+import { createPendingPromise } from '../../../../dev/scenario';
 import { createAppleAssistant } from '../../../../src/services/device/assistant/appleAssistant';
-import { createAppleModuleMock, createPendingPromise } from './nativeModuleMocks';
+import { createAppleModuleMock } from './nativeModuleMocks';
 
 const ANSWERED = { status: 'answered', text: 'Model reply' };
 

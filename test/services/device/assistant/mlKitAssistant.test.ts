@@ -1,9 +1,6 @@
+import { createPendingPromise } from '../../../../dev/scenario';
 import { createMlKitAssistant } from '../../../../src/services/device/assistant/mlKitAssistant';
-import {
-  createFlagStorageMock,
-  createMlKitModuleMock,
-  createPendingPromise,
-} from './nativeModuleMocks';
+import { createFlagStorageMock, createMlKitModuleMock } from './nativeModuleMocks';
 
 function setUpAssistant() {
   const nativeModule = createMlKitModuleMock();

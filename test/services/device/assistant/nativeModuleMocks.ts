@@ -4,10 +4,6 @@ import type {
 } from '../../../../modules/on-device-assistant';
 import type { FlagStorage } from '../../../../src/services/flagStorage';
 
-export function createPendingPromise(): Promise<never> {
-  return new Promise(() => {});
-}
-
 export function createAppleModuleMock(): jest.Mocked<LanguageModelModule> {
   return {
     getModelStatus: jest.fn().mockResolvedValue('available'),

@@ -1,4 +1,5 @@
-import { createPendingPromise, createTransaction, setUpAppStoreBilling } from './nativeModuleMocks';
+import { createPendingPromise } from '../../../../dev/scenario';
+import { createTransaction, setUpAppStoreBilling } from './nativeModuleMocks';
 
 const VERIFIED = createTransaction({ id: '1' });
 const REVOKED = createTransaction({ id: '2', isRevoked: true });

@@ -1,6 +1,6 @@
+import { createPendingPromise } from '../../../../dev/scenario';
 import {
   APP_STORE_FAILURE_CASES,
-  createPendingPromise,
   createTransaction,
   setUpAppStoreBilling,
 } from './nativeModuleMocks';

@@ -53,10 +53,6 @@ export const APP_STORE_FAILURE_CASES: [code: string, expectedReason: string][] =
   ['unknown', 'storeError'],
 ];
 
-export function createPendingPromise(): Promise<never> {
-  return new Promise(() => {});
-}
-
 export function createTransaction(overrides?: Partial<AppStoreTransaction>): AppStoreTransaction {
   return { id: '1001', productId: 'boond_pro', isVerified: true, isRevoked: false, ...overrides };
 }

@@ -1,5 +1,5 @@
+import { createPendingPromise } from '../../../../dev/scenario';
 import {
-  createPendingPromise,
   createResultWithPurchase,
   PlayCode,
   PurchaseState,

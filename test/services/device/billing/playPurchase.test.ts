@@ -1,5 +1,5 @@
+import { createPendingPromise } from '../../../../dev/scenario';
 import {
-  createPendingPromise,
   createResultWithPurchase,
   PLAY_FAILURE_CASES,
   PlayCode,

@@ -11,7 +11,7 @@ const HOUR_MS = 3_600_000;
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 /** Changes the app state once pending promises have run, then advances time by `durationMs`. */
-async function holdAppState(state: AppStateStatus, durationMs: number) {
+async function advanceTimeInAppState(state: AppStateStatus, durationMs: number) {
   await jest.advanceTimersByTimeAsync(0);
   for (const listener of appStateListeners) listener(state);
   await jest.advanceTimersByTimeAsync(durationMs);
@@ -32,7 +32,7 @@ describe('waiting for a store sheet', () => {
     const { billing, emitUpdate } = setUpPlayBilling();
 
     const purchase = billing.buyPro();
-    await holdAppState('background', HOUR_MS);
+    await advanceTimeInAppState('background', HOUR_MS);
     emitUpdate(createResultWithPurchase());
 
     expect(await purchase).toEqual({ status: 'purchased' });
@@ -45,7 +45,7 @@ describe('waiting for a store sheet', () => {
     );
 
     const restoration = billing.restore();
-    await holdAppState('inactive', HOUR_MS);
+    await advanceTimeInAppState('inactive', HOUR_MS);
 
     expect(await restoration).toEqual({ status: 'cancelled' });
   });
@@ -54,8 +54,8 @@ describe('waiting for a store sheet', () => {
     const { billing } = setUpPlayBilling();
 
     const purchase = billing.buyPro();
-    await holdAppState('background', HOUR_MS);
-    await holdAppState('active', 15_000);
+    await advanceTimeInAppState('background', HOUR_MS);
+    await advanceTimeInAppState('active', 15_000);
 
     expect(await purchase).toEqual({ status: 'failed', reason: 'timeout' });
   });
@@ -65,7 +65,7 @@ describe('waiting for a store sheet', () => {
     nativeModule.queryPurchases.mockResolvedValue(createResultWithPurchase());
 
     const purchase = billing.buyPro();
-    await holdAppState('active', 15_000);
+    await advanceTimeInAppState('active', 15_000);
 
     expect(await purchase).toEqual({ status: 'purchased' });
   });
@@ -82,7 +82,7 @@ describe('waiting for a store sheet', () => {
     const { billing } = setUpPlayBilling();
 
     void billing.buyPro();
-    await holdAppState('active', 15_000);
+    await advanceTimeInAppState('active', 15_000);
 
     expect(appStateListeners.size).toBe(0);
   });
