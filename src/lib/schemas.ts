@@ -30,8 +30,13 @@ const id = createStringSchema((text) => text !== '');
 const calendarDate = createStringSchema(
   (text) => text >= MIN_START_DATE && text <= MAX_STORED_DATE && toCalendarDate(text) === text,
 );
-// One spelling per instant lets timestamps be compared as strings.
-const timestamp = createStringSchema((text) => new Date(text).toJSON() === text);
+// Normalized to UTC, so that timestamps can be compared as strings.
+const timestamp = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.transform((text) => new Date(text).toJSON()),
+  v.string(),
+);
 const normalizedText = v.pipe(v.string(), v.transform(normalizeName));
 const name = v.pipe(
   normalizedText,

@@ -20,6 +20,10 @@ it.each([
   ['as exported', BACKUP_TEXT],
   ['with a byte-order mark', `\uFEFF${BACKUP_TEXT}`],
   ['with CRLF line endings', BACKUP_TEXT.replaceAll('\n', '\r\n')],
+  [
+    'with timestamps in another time zone',
+    BACKUP_TEXT.replaceAll('12:00:00.000Z', '17:30:00+05:30'),
+  ],
   ['with reordered keys', JSON.stringify(Object.fromEntries(Object.entries(backupV1).reverse()))],
 ])('reads a version 1 backup %s', (_, text) => {
   expect(parseBackup(text).backup).toEqual({ preferences, savedPlans, trackedSips });
