@@ -6,7 +6,7 @@ import { Row } from '../../components/shared/Flex';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { useLayout } from '../../hooks/useLayout';
 import { useCappedAction } from '../../hooks/usePaywall';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { SavePlanSheet } from './SavePlanSheet';
 
 export function ActionButtons() {
@@ -51,5 +51,5 @@ export function ActionButtons() {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },
+  button: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs },
 });
