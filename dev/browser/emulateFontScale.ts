@@ -19,6 +19,7 @@ function scaleTextStyle(props: TextProps, fontScale: number) {
 export function emulateFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get;
   Dimensions.get = (dimension) => Object.assign(getDimensions(dimension), { fontScale });
+  Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
 
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const { render } = component;

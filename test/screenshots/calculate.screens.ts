@@ -1,6 +1,8 @@
+import { expect } from '@playwright/test';
 import {
   dragSlider,
   enterFieldValue,
+  getButton,
   openTab,
   pressButton,
   selectOption,
@@ -52,6 +54,7 @@ captureState('sheet-tax', {}, (page) => pressButton(page, /^After tax/));
 captureState('sheet-save', {}, (page) => pressButton(page, 'Save'));
 captureState('sheet-save-failed', { database: 'writesFail' }, async (page) => {
   await pressButton(page, 'Save');
+  await expect(getButton(page, 'Save plan')).toBeInViewport({ ratio: 1 });
   await enterFieldValue(page, 'Plan name', 'House Fund');
   await pressButton(page, 'Save plan');
 });

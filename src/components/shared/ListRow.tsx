@@ -9,6 +9,7 @@ import { AppText, Caption } from './AppText';
 import { Column, ReflowRow, Row, SpreadRow } from './Flex';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Touchable } from './Touchable';
+import { ValueText } from './ValueText';
 
 interface InfoRowProps {
   icon: IconName;
@@ -69,9 +70,9 @@ export function DetailRow({ label, value, valueColor, note }: DetailRowProps) {
     <Column style={styles.row}>
       <SpreadRow accessible accessibilityLabel={spellOutUnits(`${label}: ${value}`)}>
         <AppText color="secondaryText">{label}</AppText>
-        <AppText isFigure weight="semibold" color={valueColor}>
+        <ValueText variant="body" weight="semibold" color={valueColor}>
           {value}
-        </AppText>
+        </ValueText>
       </SpreadRow>
       {note && <Caption>{note}</Caption>}
     </Column>

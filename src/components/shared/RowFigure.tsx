@@ -12,7 +12,7 @@ interface RowFigureProps {
 /** The amount at the end of a list row, with a line below it. */
 export function RowFigure({ value, caption, captionColor = 'captionText' }: RowFigureProps) {
   return (
-    <View style={{ alignItems: useLayout().isStacked ? 'flex-start' : 'flex-end' }}>
+    <View style={!useLayout().isStacked && { alignItems: 'flex-end', marginLeft: 'auto' }}>
       <AppText isFigure weight="semibold" color="amountText">
         {value}
       </AppText>

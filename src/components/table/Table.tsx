@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../theme/ThemeContext';
 import { AppText, type AppTextProps, Caption } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Column, Row, SpreadRow } from '../shared/Flex';
+import { ValueText } from '../shared/ValueText';
 import {
   COLUMN_GAP,
   type GridLayout,
@@ -22,15 +23,13 @@ interface TableProps {
 
 function CellText({ cell, ...textProps }: AppTextProps & { cell: TableCell }) {
   return (
-    <AppText
-      isFigure
-      variant="small"
+    <ValueText
       color={cell.color}
       weight={cell.isEmphasized ? 'semibold' : 'regular'}
       {...textProps}
     >
       {cell.text}
-    </AppText>
+    </ValueText>
   );
 }
 

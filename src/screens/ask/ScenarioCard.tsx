@@ -5,6 +5,7 @@ import { StatRow } from '../../components/shared/Stat';
 import { Touchable } from '../../components/shared/Touchable';
 import { useOpenInCalculator } from '../../hooks/useOpenInCalculator';
 import { getProjection } from '../../lib/calculations/projection';
+import { formatYears } from '../../lib/format/quantities';
 import { formatRupeesShort } from '../../lib/format/rupees';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -19,7 +20,10 @@ export function ScenarioCard({ inputs }: { inputs: PlanInputs }) {
     <View style={styles.card}>
       <StatRow
         stats={[
-          { label: 'Invested', value: formatRupeesShort(investedAmount) },
+          {
+            label: `Invested in ${formatYears(inputs.years)}`,
+            value: formatRupeesShort(investedAmount),
+          },
           { label: 'Gains', value: formatRupeesShort(gainAmount), color: 'gain' },
         ]}
       />

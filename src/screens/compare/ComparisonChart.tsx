@@ -4,6 +4,7 @@ import { YearChart, type YearPoint, type YearSeries } from '../../components/cha
 import { AppText, Caption, Heading } from '../../components/shared/AppText';
 import { Card } from '../../components/shared/Card';
 import { Column, Row, SpreadRow } from '../../components/shared/Flex';
+import { ValueText } from '../../components/shared/ValueText';
 import { listGrowthPoints } from '../../lib/calculations/projection';
 import { formatYears } from '../../lib/format/quantities';
 import { formatRupeesShort } from '../../lib/format/rupees';
@@ -83,11 +84,11 @@ export function ComparisonChart({ plans }: { plans: SavedPlan[] }) {
                 <AppText variant="small" color="secondaryText">
                   {plan.name}
                 </AppText>
-                <AppText isFigure variant="small" weight="semibold">
+                <ValueText weight="semibold">
                   {typeof value === 'number'
                     ? formatRupeesShort(value)
                     : `Ended in year ${plan.years}`}
-                </AppText>
+                </ValueText>
               </SpreadRow>
             </Row>
           );

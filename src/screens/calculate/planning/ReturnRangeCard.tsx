@@ -2,6 +2,7 @@ import { AppText, Caption, Heading } from '../../../components/shared/AppText';
 import { Card } from '../../../components/shared/Card';
 import { Column, SpreadRow } from '../../../components/shared/Flex';
 import { ProgressBar } from '../../../components/shared/ProgressBar';
+import { ValueText } from '../../../components/shared/ValueText';
 import { calculateReturnRange } from '../../../lib/calculations/whatIf';
 import { formatPercent } from '../../../lib/format/quantities';
 import { formatRupees } from '../../../lib/format/rupees';
@@ -33,9 +34,7 @@ export function ReturnRangeCard({ inputs }: { inputs: PlanInputs }) {
               <AppText variant="small" color="secondaryText">
                 {label}
               </AppText>
-              <AppText isFigure variant="small" weight="semibold">
-                {value}
-              </AppText>
+              <ValueText weight="semibold">{value}</ValueText>
             </SpreadRow>
             <ProgressBar
               fraction={outcome.amount / maxAmount}

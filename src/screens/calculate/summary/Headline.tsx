@@ -5,6 +5,7 @@ import { AppText } from '../../../components/shared/AppText';
 
 import { Icon } from '../../../components/shared/Icon';
 import { Touchable } from '../../../components/shared/Touchable';
+import { ValueText } from '../../../components/shared/ValueText';
 import { useOpenSheet } from '../../../components/sheets/SheetHost';
 import { useLayout } from '../../../hooks/useLayout';
 import { describeResult } from '../../../lib/format/result';
@@ -55,9 +56,9 @@ export const Headline = memo(function Headline({ variant }: HeadlineProps) {
 
 function DetailText() {
   return (
-    <AppText isFigure testID="headline-detail" variant="small" color="secondaryText">
+    <ValueText testID="headline-detail" color="secondaryText" style={styles.detailText}>
       {useResultText((inputs, projection) => describeResult(inputs, projection).detail)}
-    </AppText>
+    </ValueText>
   );
 }
 
@@ -83,5 +84,6 @@ export function HeadlineDetail() {
 
 const styles = StyleSheet.create({
   figure: { transformOrigin: '0% 50%' },
+  detailText: { marginLeft: 0 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
 });
