@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import { upsertById } from '../lib/rows';
+import { createTaskQueue } from '../lib/taskQueue';
 import type { InsertResult } from '../storage/repository';
 import type { RowMetadata } from '../types/models';
 
@@ -13,7 +14,7 @@ interface CollectionOptions<Row> {
   deleteRow(id: string): Promise<void>;
 }
 
-/** Each action rejects if its write fails, and the state is then unchanged. */
+/** Actions run one at a time. Each rejects if its write fails, and the state is then unchanged. */
 export interface CollectionState<Fields, Row = Fields & RowMetadata> {
   rows: Row[];
   /** The row that `undoDeletion` restores. An addition clears it, so Undo cannot pass the cap. */
@@ -30,44 +31,55 @@ export interface CollectionState<Fields, Row = Fields & RowMetadata> {
 export function createCollectionStore<Fields>(options: CollectionOptions<Fields & RowMetadata>) {
   type Row = Fields & RowMetadata;
 
+  const enqueueTask = createTaskQueue();
+
   function sortRows(rows: Row[]): Row[] {
     return [...rows].sort(options.compareRows);
   }
 
   return createStore<CollectionState<Fields>>((set, get) => {
+    /** A caller's `row` can predate an update that was still queued. */
+    function getLatestRow(row: Row): Row {
+      return get().rows.find(({ id }) => id === row.id) ?? row;
+    }
+
     async function insertRow(row: Row, maxCount: number) {
       const result = await options.insertRow(row, maxCount);
       if (result === 'inserted') get().replaceRows(upsertById(get().rows, [row]));
       return result;
     }
 
+    function addRow(fields: Fields) {
+      const now = new Date().toISOString();
+      const row = { ...fields, id: options.createId(), createdAt: now, updatedAt: now };
+      return insertRow(row, options.getMaxCount());
+    }
+
+    async function updateRow(row: Row, changes: Partial<Fields>) {
+      const updatedRow = { ...getLatestRow(row), ...changes, updatedAt: new Date().toISOString() };
+      await options.updateRow(updatedRow);
+      set({ rows: sortRows(upsertById(get().rows, [updatedRow])) });
+    }
+
+    async function deleteRow(row: Row) {
+      const deletedRow = getLatestRow(row);
+      await options.deleteRow(row.id);
+      set({ rows: get().rows.filter(({ id }) => id !== row.id), deletedRow });
+    }
+
+    async function undoDeletion() {
+      const { deletedRow } = get();
+      // No cap applies: a user who has lost Pro can hold more rows than the free cap.
+      if (deletedRow) await insertRow(deletedRow, Infinity);
+    }
+
     return {
       rows: sortRows(options.initialRows),
       deletedRow: null,
-
-      async addRow(fields) {
-        const now = new Date().toISOString();
-        const row = { ...fields, id: options.createId(), createdAt: now, updatedAt: now };
-        return insertRow(row, options.getMaxCount());
-      },
-
-      async updateRow(row, changes) {
-        const updatedRow = { ...row, ...changes, updatedAt: new Date().toISOString() };
-        await options.updateRow(updatedRow);
-        set({ rows: sortRows(upsertById(get().rows, [updatedRow])) });
-      },
-
-      async deleteRow(row) {
-        await options.deleteRow(row.id);
-        set({ rows: get().rows.filter(({ id }) => id !== row.id), deletedRow: row });
-      },
-
-      async undoDeletion() {
-        const { deletedRow } = get();
-        // No cap applies: a user who has lost Pro can hold more rows than the free cap.
-        if (deletedRow) await insertRow(deletedRow, Infinity);
-      },
-
+      addRow: (fields) => enqueueTask(() => addRow(fields)),
+      updateRow: (row, changes) => enqueueTask(() => updateRow(row, changes)),
+      deleteRow: (row) => enqueueTask(() => deleteRow(row)),
+      undoDeletion: () => enqueueTask(undoDeletion),
       replaceRows: (rows) => set({ rows: sortRows(rows), deletedRow: null }),
     };
   });

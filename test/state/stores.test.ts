@@ -1,6 +1,6 @@
 import { loadStores } from '../../src/state/stores';
 import { createDeferred } from '../support/deferred';
-import { createSavedPlan } from '../support/factories';
+import { createSavedPlan, createSavedPlans } from '../support/factories';
 import { createTestApp } from '../support/renderApp';
 
 it('cannot undo a deletion after the next addition', async () => {
@@ -26,4 +26,25 @@ it('keeps a purchase that the store reports during a slow restore', async () => 
   await request;
 
   expect(settings.getState().settings.isPro).toBe(true);
+});
+
+it('keeps both of two overlapping edits of one row', async () => {
+  const plan = createSavedPlan();
+  const { services, readStored } = createTestApp({ savedPlans: [plan] });
+  const { updateRow } = (await loadStores(services)).plans.getState();
+
+  await Promise.all([updateRow(plan, { name: 'Flat' }), updateRow(plan, { years: 15 })]);
+
+  expect(await readStored('savedPlans')).toMatchObject([{ name: 'Flat', years: 15 }]);
+});
+
+it('cannot pass the cap by undoing during an addition', async () => {
+  const savedPlans = createSavedPlans(10);
+  const { services, readStored } = createTestApp({ savedPlans });
+  const { addRow, deleteRow, undoDeletion } = (await loadStores(services)).plans.getState();
+  await deleteRow(savedPlans[0]);
+
+  await Promise.all([addRow(createSavedPlan()), undoDeletion()]);
+
+  expect(await readStored('savedPlans')).toHaveLength(10);
 });

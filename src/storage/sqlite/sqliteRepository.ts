@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../../lib/taskQueue';
 import type { Repository } from '../repository';
 import { type Database, type DatabaseFile, runTransaction } from './database';
 import { migrateDatabase } from './migrations';
@@ -6,14 +7,8 @@ import { SAVED_PLAN_TABLE, TRACKED_SIP_TABLE } from './tables';
 
 export function createSqliteRepository(file: DatabaseFile): Repository {
   let openDatabase: Database | null = null;
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  /** expo-sqlite's transactions are not isolated from other calls, so tasks run one at a time. */
-  function enqueueTask<T>(task: () => Promise<T>): Promise<T> {
-    const result = lastTask.then(task, task);
-    lastTask = result;
-    return result;
-  }
+  // expo-sqlite's transactions are not isolated from other calls, so tasks run one at a time.
+  const enqueueTask = createTaskQueue();
 
   function runQuery<T>(query: (database: Database) => Promise<T>): Promise<T> {
     return enqueueTask(() => {
