@@ -5,7 +5,6 @@ import { StatRow } from '../../components/shared/Stat';
 import { Touchable } from '../../components/shared/Touchable';
 import { useOpenInCalculator } from '../../hooks/useOpenInCalculator';
 import { getProjection } from '../../lib/calculations/projection';
-import { formatYears } from '../../lib/format/quantities';
 import { formatRupeesShort } from '../../lib/format/rupees';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -21,7 +20,7 @@ export function ScenarioCard({ inputs }: { inputs: PlanInputs }) {
       <StatRow
         stats={[
           {
-            label: `Invested in ${formatYears(inputs.years)}`,
+            label: `Invested in ${inputs.years}y`,
             value: formatRupeesShort(investedAmount),
           },
           { label: 'Gains', value: formatRupeesShort(gainAmount), color: 'gain' },
